@@ -1,0 +1,17 @@
+import * as Linking from 'expo-linking';
+import type { Links } from './links.ts';
+
+export function createExpoLinks(): Links {
+    return {
+        getInitialUrl: Linking.getInitialURL,
+        subscribe(listener) {
+            const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+
+            return () => subscription.remove();
+        },
+        async openUrl(url) {
+            await Linking.openURL(url);
+        },
+        openSettings: Linking.openSettings,
+    };
+}
