@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { KeyValueStorage } from './keyValueStorage.ts';
 
-/** `multiSet` and `multiRemove` throw on an empty list, so an empty batch is skipped. */
 export function createAsyncKeyValueStorage(): KeyValueStorage {
     return {
         async getItems(keys) {
@@ -10,15 +9,12 @@ export function createAsyncKeyValueStorage(): KeyValueStorage {
             return new Map(entries.flatMap(([key, value]) => (value === null ? [] : [[key, value]])));
         },
         async setItems(entries) {
+            // multiSet throws on an empty list.
             if (entries.length > 0) {
                 await AsyncStorage.multiSet(entries);
             }
         },
-        async removeItems(keys) {
-            if (keys.length > 0) {
-                await AsyncStorage.multiRemove(keys);
-            }
-        },
+        removeItems: (keys) => AsyncStorage.multiRemove(keys),
         getKeys: () => AsyncStorage.getAllKeys(),
     };
 }

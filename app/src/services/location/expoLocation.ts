@@ -1,11 +1,20 @@
+import type { Position } from '@ambocard/core';
 import createDebug from 'debug';
 import * as Location from 'expo-location';
 import { toPermissionState } from '../permission.ts';
-import type { LocationPermission, LocationService, Position } from './location.ts';
+import type { LocationPermission, LocationService } from './location.ts';
 
 const FIX_TIMEOUT_MS = 15_000;
 const MAX_FIX_AGE_MS = 60_000;
 const MAX_FIX_ERROR_METERS = 100;
+
+const WATCH_OPTIONS: Location.LocationOptions = {
+    accuracy: Location.Accuracy.High,
+    // Android's default of 50 m would withhold a more accurate fix from a phone that does not move.
+    distanceInterval: 0,
+    // Android would otherwise show its dialog again at every ping.
+    mayShowUserSettingsDialog: false,
+};
 
 const log = createDebug('ambocard:location');
 
@@ -25,31 +34,29 @@ function isUsableFix({ coords, timestamp }: Location.LocationObject): boolean {
  * Watches until a usable fix arrives. `getCurrentPositionAsync` returns the first fix, which is often a coarse one,
  * and cannot be cancelled when it hangs.
  */
-async function getPosition(): Promise<Position | null> {
-    let settle: (position: Position | null) => void;
-    const position = new Promise<Position | null>((resolve) => (settle = resolve));
-    const timeout = setTimeout(() => settle(null), FIX_TIMEOUT_MS);
-    let subscription: Location.LocationSubscription | undefined;
+function getPosition(): Promise<Position | null> {
+    return new Promise((resolve) => {
+        const timeout = setTimeout(() => stopWatching(null), FIX_TIMEOUT_MS);
+        // Android reports a failure by rejecting, and iOS through the error handler.
+        const watch = Location.watchPositionAsync(WATCH_OPTIONS, handleFix, handleError).catch(handleError);
 
-    try {
-        subscription = await Location.watchPositionAsync(
-            { accuracy: Location.Accuracy.High, distanceInterval: 0, mayShowUserSettingsDialog: false },
-            (fix) => {
-                if (isUsableFix(fix)) {
-                    settle({ lat: fix.coords.latitude, lng: fix.coords.longitude });
-                }
+        function stopWatching(position: Position | null): void {
+            clearTimeout(timeout);
+            void watch.then((subscription) => subscription?.remove());
+            resolve(position);
+        }
+
+        function handleFix(fix: Location.LocationObject): void {
+            if (isUsableFix(fix)) {
+                stopWatching({ lat: fix.coords.latitude, lng: fix.coords.longitude });
             }
-        );
+        }
 
-        return await position;
-    } catch (error) {
-        log('watchPositionAsync failed: %O', error);
-
-        return null;
-    } finally {
-        clearTimeout(timeout);
-        subscription?.remove();
-    }
+        function handleError(error: unknown): undefined {
+            log('watchPositionAsync failed: %O', error);
+            stopWatching(null);
+        }
+    });
 }
 
 export function createExpoLocation(): LocationService {
