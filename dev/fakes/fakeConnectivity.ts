@@ -1,12 +1,13 @@
 import type { Connectivity } from '@ambocard/app/services/connectivity/connectivity.ts';
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export interface FakeConnectivity extends Connectivity {
+    store: StoreApi<boolean>;
     setOnline: (isOnline: boolean) => void;
 }
 
 export function createFakeConnectivity(): FakeConnectivity {
     const store = createStore<boolean>(() => true);
 
-    return { isOnline: store.getState, setOnline: store.setState, subscribe: store.subscribe };
+    return { store, isOnline: store.getState, setOnline: store.setState, subscribe: store.subscribe };
 }

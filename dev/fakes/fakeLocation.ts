@@ -1,9 +1,17 @@
-import type { LocationPermission, LocationService, Position } from '@ambocard/app/services/location/location.ts';
+import type { LocationPermission, LocationService } from '@ambocard/app/services/location/location.ts';
+import type { Position } from '@ambocard/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createFakePermission, type FakePermission } from './fakePermission.ts';
 
 /** Sergels torg, Stockholm. */
 export const DEFAULT_POSITION: Position = { lat: 59.3326, lng: 18.0649 };
+
+const METERS_PER_LATITUDE_DEGREE = 111_195;
+
+/** Returns the position `distanceMeters` north of `DEFAULT_POSITION`. */
+export function getPositionNorth(distanceMeters: number): Position {
+    return { ...DEFAULT_POSITION, lat: DEFAULT_POSITION.lat + distanceMeters / METERS_PER_LATITUDE_DEGREE };
+}
 
 export interface FakeLocation extends LocationService, FakePermission<LocationPermission> {
     store: StoreApi<{ position: Position | null }>;
