@@ -1,0 +1,21 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { type Colors, darkColors, lightColors } from './colors.ts';
+import { fontFamilies, radii } from './tokens.ts';
+
+function createPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
+    return {
+        ...baseTheme,
+        roundness: radii.control,
+        fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, letterSpacing: 0 } }),
+        colors: {
+            ...baseTheme.colors,
+            ...colors,
+            background: colors.surface,
+            inverseSurface: colors.onSurface,
+            inverseOnSurface: colors.surface,
+        },
+    };
+}
+
+export const lightPaperTheme = createPaperTheme(MD3LightTheme, lightColors);
+export const darkPaperTheme = createPaperTheme(MD3DarkTheme, darkColors);
