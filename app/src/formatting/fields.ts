@@ -1,0 +1,44 @@
+import type { Field, FieldCategory } from '@ambocard/core';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import type { IconName } from '../assets/icons.ts';
+import { i18n } from '../locales/i18n.ts';
+import { formatList } from './lists.ts';
+
+const CATEGORY_ICONS: Record<FieldCategory, IconName> = {
+    phone: 'phone',
+    email: 'email',
+    address: 'address',
+    social: 'link',
+    age: 'age',
+    relationship: 'heart',
+    children: 'children',
+    custom: 'custom',
+};
+
+export function getCategoryIcon(category: FieldCategory): IconName {
+    return CATEGORY_ICONS[category];
+}
+
+export function formatCategory(category: FieldCategory): string {
+    return i18n.t(`categories.${category}`);
+}
+
+/** Returns the category names in lower case, for use inside a sentence. */
+export function formatCategoryList(categories: readonly FieldCategory[]): string {
+    return formatList(categories.map((category) => formatCategory(category).toLowerCase()));
+}
+
+export function formatFieldLabel({ category, label }: Pick<Field, 'category' | 'label'>): string {
+    return label || formatCategory(category);
+}
+
+export function formatFieldValue({ category, value }: Pick<Field, 'category' | 'value'>): string {
+    switch (category) {
+        case 'phone':
+            return parsePhoneNumberFromString(value)?.formatInternational() ?? value;
+        case 'social':
+            return value.replace(/^https:\/\//, '');
+        default:
+            return value;
+    }
+}
