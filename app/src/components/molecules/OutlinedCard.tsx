@@ -1,0 +1,37 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../theme/tokens.ts';
+import { useColors } from '../../theme/useColors.ts';
+import { Touchable } from '../atoms/Touchable.tsx';
+import type { PressHandler } from '../usePressGuard.ts';
+
+interface OutlinedCardProps extends PropsWithChildren {
+    selected?: boolean;
+    onPress?: PressHandler;
+    accessibilityLabel?: string;
+}
+
+export function OutlinedCard({ selected, onPress, accessibilityLabel, children }: OutlinedCardProps): ReactElement {
+    const colors = useColors();
+    const style = [styles.card, { borderColor: selected ? colors.primary : colors.outlineVariant }];
+
+    if (!onPress) {
+        return <View style={style}>{children}</View>;
+    }
+
+    return (
+        <Touchable aria-label={accessibilityLabel} onPress={onPress} style={style}>
+            {children}
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: {
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        paddingVertical: spacing.md,
+        borderWidth: 1,
+        borderRadius: radii.card,
+    },
+});
