@@ -10,6 +10,9 @@ const CONTROL_CHARACTERS = /(?![\n\t])\p{Cc}/gu;
 const FORMATTING_MARKS = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}\u2800]/u;
 
+/** No language stacks more than 30 marks (UAX #15), and Unicode normalization sorts a stack in quadratic time. */
+const EXCESSIVE_COMBINING_MARKS = /(?:^|\P{M})\p{M}{31}/u;
+
 /** PostgreSQL cannot store a NUL character or an unpaired surrogate. */
 export function isStorableText(text: string): boolean {
     return !text.includes('\0') && !UNPAIRED_SURROGATE.test(text);
@@ -27,10 +30,13 @@ export function normalizeMultilineText(input: string): string {
         .replace(FORMATTING_MARKS, '')
         .replace(/[^\S\n]+/g, ' ')
         .replace(/ ?\n ?/g, '\n')
-        .trim()
-        .normalize('NFC');
+        .trim();
 
-    return VISIBLE_CHARACTER.test(text) ? text : '';
+    if (!VISIBLE_CHARACTER.test(text)) {
+        return '';
+    }
+
+    return EXCESSIVE_COMBINING_MARKS.test(text) ? text : text.normalize('NFC');
 }
 
 export function normalizeSingleLineText(input: string): string {
