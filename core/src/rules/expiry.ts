@@ -4,8 +4,10 @@ import type { Relation, RelationStatus } from '../contract/relations.ts';
 export const REQUEST_LIFETIME_DAYS = 7;
 export const REQUEST_COOLDOWN_DAYS = 7;
 
+export const OPEN_STATUSES: readonly RelationStatus[] = ['pending', 'active'];
+
 export function isOpenStatus(status: RelationStatus): boolean {
-    return status === 'pending' || status === 'active';
+    return OPEN_STATUSES.includes(status);
 }
 
 /** Adds days of 24 hours, so that the result does not depend on the local time zone. */

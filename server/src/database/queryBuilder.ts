@@ -1,0 +1,39 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import type pg from 'pg';
+import type { Tables } from './tables/tables.ts';
+
+const statementNames = new Map<string, string>();
+const queryBuilders = new WeakMap<pg.PoolClient, Kysely<Tables>>();
+
+function getStatementName(text: string): string {
+    const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+    statementNames.set(text, name);
+
+    return name;
+}
+
+function createQueryBuilder(client: pg.PoolClient): Kysely<Tables> {
+    const connection = {
+        query: (text: string, values: unknown[]) => client.query({ name: getStatementName(text), text, values }),
+        release: () => undefined,
+        // The cast drops the cursor overload of `query`, which a pipelined connection does not support.
+    } as unknown as PostgresPoolClient;
+
+    return new Kysely({
+        dialect: new PostgresDialect({
+            pool: { connect: () => Promise.resolve(connection), end: () => Promise.resolve(), options: {} },
+        }),
+        plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    });
+}
+
+/**
+ * Returns a query builder that runs every query on `client`, as a prepared statement. Each distinct SQL text stays
+ * prepared, so pass a list as one array parameter (`anyOf`), never as one parameter per item.
+ */
+export function getQueryBuilder(client: pg.PoolClient): Kysely<Tables> {
+    const queryBuilder = queryBuilders.get(client) ?? createQueryBuilder(client);
+    queryBuilders.set(client, queryBuilder);
+
+    return queryBuilder;
+}
