@@ -1,0 +1,65 @@
+import type { FastifyRequest } from 'fastify';
+import type { Database } from '../database/database.ts';
+import type { SessionTransaction, Transaction } from '../database/transaction.ts';
+import { ApiError } from './apiError.ts';
+import type { CallLimiter } from './callLimit.ts';
+import { getClientNetwork } from './clientAddress.ts';
+import { runCodeLookup } from './codeLookupLimit.ts';
+import { getBearerToken, hashToken } from './tokens.ts';
+
+declare module 'fastify' {
+    interface FastifyInstance {
+        database: Database;
+        callLimiter: CallLimiter;
+    }
+
+    interface FastifyContextConfig {
+        isRateLimitExempt?: boolean;
+        isCodeLookup?: boolean;
+    }
+}
+
+function unwrapResult<Result>(result: Result | ApiError): Result {
+    if (result instanceof ApiError) {
+        throw result;
+    }
+
+    return result;
+}
+
+/** Runs `operation` as the member of the request's session, under the rate limits in the route's `config`. */
+export async function runMemberRequest<Result>(
+    request: FastifyRequest,
+    operation: (transaction: SessionTransaction) => Promise<Result>
+): Promise<Result> {
+    const { database, callLimiter } = request.server;
+    const { isRateLimitExempt, isCodeLookup } = request.routeOptions.config;
+
+    const result = await database.runSessionTransaction(hashToken(getBearerToken(request)), async (transaction) => {
+        if (!isRateLimitExempt) {
+            await callLimiter.countCall(transaction.memberId);
+        }
+
+        return isCodeLookup
+            ? runCodeLookup(transaction, transaction.memberId, () => operation(transaction))
+            : operation(transaction);
+    });
+
+    return unwrapResult(result);
+}
+
+/** Runs `operation` with no member, under the rate limits in the route's `config`. */
+export async function runPublicRequest<Result>(
+    request: FastifyRequest,
+    operation: (transaction: Transaction) => Promise<Result>
+): Promise<Result> {
+    const { isCodeLookup } = request.routeOptions.config;
+
+    const result = await request.server.database.runTransaction((transaction) =>
+        isCodeLookup
+            ? runCodeLookup(transaction, getClientNetwork(request), () => operation(transaction))
+            : operation(transaction)
+    );
+
+    return unwrapResult(result);
+}
