@@ -1,0 +1,39 @@
+import { buildServer, type ServerDependencies } from '@ambocard/server/buildServer.ts';
+import { createDatabase } from '@ambocard/server/database/database.ts';
+import { createCallLimiter } from '@ambocard/server/http/callLimit.ts';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import { addDevSessionRoute, DEV_IDENTITY_SETTINGS } from './devIdentity.ts';
+import { shiftTime } from './timeShift.ts';
+
+const timeShiftSchema = z.object({ offsetSeconds: z.number().nonnegative() });
+
+/** Returns the real server with the /dev routes added. Closing it closes its database connections. */
+export async function buildDevApi(
+    databaseUrl: string,
+    overrides: Partial<ServerDependencies> = {}
+): Promise<FastifyInstance> {
+    const dependencies: ServerDependencies = {
+        database: createDatabase(databaseUrl),
+        callLimiter: createCallLimiter(),
+        publicUrl: 'http://localhost:3000',
+        http: { log: { level: 'error' }, trustProxy: false },
+        identity: DEV_IDENTITY_SETTINGS,
+        ...overrides,
+    };
+    const server = await buildServer(dependencies);
+    server.addHook('onClose', () => dependencies.database.close());
+
+    addDevSessionRoute(server, dependencies.identity);
+    server.post<{ Body: z.infer<typeof timeShiftSchema> }>(
+        '/dev/time-shift',
+        { schema: { body: timeShiftSchema } },
+        async (request, reply) => {
+            await shiftTime(databaseUrl, request.body.offsetSeconds);
+
+            return reply.status(204).send();
+        }
+    );
+
+    return server;
+}
