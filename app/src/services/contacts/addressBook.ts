@@ -47,3 +47,8 @@ export interface AddressBook extends PermissionControl<ContactsPermission> {
 export function canAccessContacts(permission: ContactsPermission | null): boolean {
     return permission === 'granted' || permission === 'limited';
 }
+
+/** Any other permission changes only in the system settings. */
+export function canPromptForContacts(permission: ContactsPermission | null): boolean {
+    return permission === null || permission === 'undetermined' || permission === 'denied';
+}
