@@ -1,0 +1,30 @@
+import type { ComponentType, ReactElement } from 'react';
+import { createStore, useStore } from 'zustand';
+import type { Links } from '../links/links.ts';
+import type { BrowserOutcome, EidBrowser } from './eidBrowser.ts';
+import type { WebViewRequest } from './EidWebView.tsx';
+import { EidWebViewModal } from './EidWebViewModal.tsx';
+
+export function createWebViewBrowser(links: Links): EidBrowser & { BrowserModal: ComponentType } {
+    const store = createStore<{ request: WebViewRequest | null }>(() => ({ request: null }));
+
+    function close(): void {
+        store.setState({ request: null });
+    }
+
+    function open(startUrl: string): Promise<BrowserOutcome> {
+        const outcome = new Promise<BrowserOutcome>((resolve) => {
+            store.setState({ request: { startUrl, onOutcome: resolve } });
+        });
+
+        return outcome.finally(close);
+    }
+
+    function BrowserModal(): ReactElement | null {
+        const { request } = useStore(store);
+
+        return request && <EidWebViewModal {...request} links={links} />;
+    }
+
+    return { open, close, BrowserModal };
+}
