@@ -1,6 +1,6 @@
 import type { Position } from '@ambocard/core';
-import createDebug from 'debug';
 import * as Location from 'expo-location';
+import { createLogger } from '../../runtime/logger.ts';
 import { toPermissionState } from '../permission.ts';
 import type { LocationPermission, LocationService } from './location.ts';
 
@@ -16,7 +16,7 @@ const WATCH_OPTIONS: Location.LocationOptions = {
     mayShowUserSettingsDialog: false,
 };
 
-const log = createDebug('ambocard:location');
+const log = createLogger('location');
 
 function toLocationPermission(response: Location.LocationPermissionResponse): LocationPermission {
     const isApproximate = response.ios?.accuracy === 'reduced' || response.android?.accuracy === 'coarse';

@@ -1,7 +1,7 @@
-import createDebug from 'debug';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
+import { createLogger } from '../../runtime/logger.ts';
 import { toPermissionState } from '../permission.ts';
 import type { Unsubscribe } from '../unsubscribe.ts';
 import type { Push } from './push.ts';
@@ -9,7 +9,7 @@ import type { Push } from './push.ts';
 const ANDROID_CHANNEL_ID = 'default';
 const BACKGROUND_TASK_NAME = 'background-refresh';
 
-const log = createDebug('ambocard:push');
+const log = createLogger('push');
 
 async function createChannel(name: string): Promise<void> {
     if (Platform.OS === 'android') {
