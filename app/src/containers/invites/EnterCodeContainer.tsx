@@ -1,0 +1,73 @@
+import { CODE_FORMATS, parseCode, type InvitePreview } from '@ambocard/core';
+import { useEffect, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { NetworkError } from '../../api/errors.ts';
+import { AppText } from '../../components/atoms/AppText.tsx';
+import { Button } from '../../components/atoms/Button.tsx';
+import { TextField } from '../../components/atoms/TextField.tsx';
+import { InfoBox } from '../../components/molecules/InfoBox.tsx';
+import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
+import { usePressGuard } from '../../components/usePressGuard.ts';
+import { formatError } from '../../formatting/errors.ts';
+import { useRuntime } from '../../runtime/useRuntime.ts';
+import { useIsOnline } from '../../store/hooks.ts';
+
+interface EnterCodeContainerProps {
+    onDirtyChange: (isDirty: boolean) => void;
+    /** `preview` is undefined when the API is unreachable, in which case the request is queued. */
+    onCodeEntered: (code: string, preview?: InvitePreview) => void;
+}
+
+export function EnterCodeContainer({ onDirtyChange, onCodeEntered }: EnterCodeContainerProps): ReactElement {
+    const { t } = useTranslation(['invites', 'common']);
+    const { callApi } = useRuntime();
+    const isOnline = useIsOnline();
+    const { control, handleSubmit, setError } = useForm({ defaultValues: { text: '' } });
+    const { field, fieldState } = useController({ control, name: 'text' });
+    const { isRunning, handlePress } = usePressGuard(handleSubmit(({ text }) => submitCode(text)));
+
+    useEffect(() => onDirtyChange(fieldState.isDirty), [fieldState.isDirty, onDirtyChange]);
+
+    async function submitCode(text: string): Promise<void> {
+        const code = parseCode('invite', text);
+
+        if (code === null) {
+            setError('text', { message: t('enterCode.invalid', { length: CODE_FORMATS.invite.length }) });
+
+            return;
+        }
+
+        try {
+            onCodeEntered(code, await callApi('previewInvite', { params: { code } }));
+        } catch (error) {
+            if (error instanceof NetworkError) {
+                onCodeEntered(code);
+            } else {
+                setError('text', { message: formatError(error) });
+            }
+        }
+    }
+
+    return (
+        <ScreenFrame footer={<Button label={t('common:actions.continue')} busy={isRunning} onPress={handlePress} />}>
+            <AppText variant="bodySmall" color="onSurfaceVariant">
+                {t('enterCode.intro')}
+            </AppText>
+            <TextField
+                label={t('enterCode.label')}
+                placeholder="XXXX-XXXX-XXXX"
+                value={field.value}
+                error={fieldState.error?.message}
+                autoCapitalize="characters"
+                autoComplete="off"
+                autoCorrect={false}
+                autoFocus
+                returnKeyType="go"
+                onChangeText={field.onChange}
+                onSubmitEditing={handlePress}
+            />
+            {!isOnline && <InfoBox icon="offline">{t('offlineHint')}</InfoBox>}
+        </ScreenFrame>
+    );
+}

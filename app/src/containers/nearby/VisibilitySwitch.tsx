@@ -1,0 +1,32 @@
+import { NEARBY } from '@ambocard/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SwitchRow } from '../../components/molecules/SwitchRow.tsx';
+import { formatTimeLeft } from '../../formatting/dates.ts';
+import { useCountdownText } from './useCountdownText.ts';
+
+interface VisibilitySwitchProps {
+    /** Epoch milliseconds, or null while the member is not visible. */
+    visibleUntil: number | null;
+    canStart: boolean;
+    onChange: (isVisible: boolean) => Promise<void>;
+}
+
+export function VisibilitySwitch({ visibleUntil, canStart, onChange }: VisibilitySwitchProps): ReactElement {
+    const { t } = useTranslation('nearby');
+    const isVisible = visibleUntil !== null;
+    const subtitle = useCountdownText(() =>
+        isVisible ? formatTimeLeft(new Date(visibleUntil)) : t('visibility.hint')
+    );
+
+    return (
+        <SwitchRow
+            icon={isVisible ? 'eye' : 'eyeOff'}
+            title={t('visibility.title', { minutes: NEARBY.visibilityMinutes })}
+            subtitle={subtitle}
+            value={isVisible}
+            disabled={!isVisible && !canStart}
+            onValueChange={onChange}
+        />
+    );
+}
