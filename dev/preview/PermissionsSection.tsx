@@ -34,7 +34,7 @@ function PermissionSelect<State extends string>({
 }
 
 export function PermissionsSection({ services }: { services: FakeServices }): ReactElement {
-    const { appState, location, push, scanner } = services;
+    const { addressBook, appState, location, push, scanner } = services;
 
     return (
         <PanelSection title="Permissions">
@@ -46,6 +46,12 @@ export function PermissionsSection({ services }: { services: FakeServices }): Re
             />
             <PermissionSelect label="Camera" fake={scanner} appState={appState} options={PERMISSION_STATES} />
             <PermissionSelect label="Notifications" fake={push} appState={appState} options={PERMISSION_STATES} />
+            <PermissionSelect
+                label="Contacts"
+                fake={addressBook}
+                appState={appState}
+                options={[...PERMISSION_STATES, 'limited']}
+            />
         </PanelSection>
     );
 }

@@ -35,7 +35,7 @@ export function PreviewLayout({ services, children }: { services: FakeServices; 
                 <NetworkSection services={services} />
                 <PositionSection location={services.location} />
                 <PermissionsSection services={services} />
-                <AddressBookSection addressBook={services.addressBook} />
+                <AddressBookSection services={services} />
             </aside>
         </div>
     );

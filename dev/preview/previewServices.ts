@@ -13,6 +13,7 @@ export function createPreviewServices(): FakeServices {
     persistInTab('position', services.location.store);
     persistInTab('locationPermission', services.location.permissionStore);
     persistInTab('cameraPermission', services.scanner.permissionStore);
+    persistInTab('contactsPermission', services.addressBook.permissionStore);
     persistInTab('pushPermission', services.push.permissionStore);
 
     services.deviceInfo.setLanguageTags([...navigator.languages]);
