@@ -1,3 +1,4 @@
+import { MAX_LENGTHS } from '../contract/limits.ts';
 import { normalizeSingleLineText } from './text.ts';
 
 const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -18,6 +19,11 @@ export function generateCode(kind: CodeKind, getRandomBytes: (byteCount: number)
 
 /** Returns the canonical form of a typed code, or of the code in a pasted link or message. Null when there is none. */
 export function parseCode(kind: CodeKind, input: string): string | null {
+    // Unicode normalization takes quadratic time on a long run of combining marks.
+    if (input.length > MAX_LENGTHS.value) {
+        return null;
+    }
+
     const { length, pathSegment } = CODE_FORMATS[kind];
     const text = normalizeSingleLineText(input).normalize('NFKC');
     const linkedCode = new RegExp(`/${pathSegment}/([0-9a-z-]+)`, 'i').exec(text)?.[1];
