@@ -15,3 +15,7 @@ export function formatPurpose(purpose: Purpose): string {
 export function formatCardTerms({ purpose, durationDays }: Pick<Card, 'purpose' | 'durationDays'>): string {
     return joinWithDots([formatPurpose(purpose), formatDuration(durationDays)]);
 }
+
+export function formatCardUsage(relationCount: number): string {
+    return relationCount === 0 ? i18n.t('cards:usage.none') : i18n.t('cards:usage.relations', { count: relationCount });
+}

@@ -1,5 +1,5 @@
-import type { Field, FieldCategory } from '@ambocard/core';
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { type Field, FIELD_CATEGORIES, type FieldCategory } from '@ambocard/core';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import type { IconName } from '../assets/icons.ts';
 import { i18n } from '../locales/i18n.ts';
 import { formatList } from './lists.ts';
@@ -41,4 +41,9 @@ export function formatFieldValue({ category, value }: Pick<Field, 'category' | '
         default:
             return value;
     }
+}
+
+/** Returns the fields in display order: by category, and as given within one. */
+export function sortFields<Item extends Pick<Field, 'category'>>(fields: readonly Item[]): Item[] {
+    return FIELD_CATEGORIES.flatMap((category) => fields.filter((field) => field.category === category));
 }

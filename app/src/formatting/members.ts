@@ -2,6 +2,9 @@ import { getName, registerLocale } from 'i18n-iso-countries';
 import englishCountryNames from 'i18n-iso-countries/langs/en.json' with { type: 'json' };
 import swedishCountryNames from 'i18n-iso-countries/langs/sv.json' with { type: 'json' };
 import { getLanguage, i18n } from '../locales/i18n.ts';
+import { formatList } from './lists.ts';
+
+const MAX_LISTED_NAME_COUNT = 5;
 
 // Hermes has no Intl.DisplayNames.
 registerLocale(englishCountryNames);
@@ -20,6 +23,12 @@ export function formatFirstName({ firstName, isDeleted }: NamedMember): string {
 /** Returns the fullest name that the viewer may see. */
 export function formatMemberName(member: NamedMember): string {
     return member.legalName ?? formatFirstName(member);
+}
+
+export function formatCounterpartNames(relations: readonly { counterpart: NamedMember }[]): string {
+    const names = relations.map((relation) => formatMemberName(relation.counterpart));
+
+    return formatList(names, MAX_LISTED_NAME_COUNT);
 }
 
 /** Returns the first letters of the first and last words of `name`. */

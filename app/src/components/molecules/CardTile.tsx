@@ -6,6 +6,7 @@ import type { IconName } from '../../assets/icons.ts';
 import { formatCardName, formatCardTerms } from '../../formatting/cards.ts';
 import { formatFieldLabel } from '../../formatting/fields.ts';
 import { formatList, joinWithDots } from '../../formatting/lists.ts';
+import { getCardFields } from '../../selectors/cards.ts';
 import type { Tone } from '../../theme/colors.ts';
 import { DISABLED_OPACITY, radii, spacing } from '../../theme/tokens.ts';
 import { useColors } from '../../theme/useColors.ts';
@@ -90,7 +91,7 @@ function CardTileContent({ card, fields, caption, isPending, selected }: CardTil
 export function CardTile({ fields, disabled, onPress, trailing, ...contentProps }: CardTileProps): ReactElement {
     const colors = useColors();
     const { card, caption, selected } = contentProps;
-    const cardFields = fields.filter((field) => card.fieldIds.includes(field.id));
+    const cardFields = getCardFields(card, fields);
     const content = <CardTileContent {...contentProps} fields={cardFields} />;
     const style = [styles.tile, { borderColor: selected ? colors.primary : colors.outlineVariant }];
 

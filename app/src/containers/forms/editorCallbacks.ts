@@ -1,0 +1,5 @@
+export interface EditorCallbacks {
+    onDirtyChange: (isDirty: boolean) => void;
+    /** Called once the change is in the outbox. */
+    onDone: () => void;
+}

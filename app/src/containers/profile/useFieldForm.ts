@@ -1,0 +1,65 @@
+import { type Card, createFieldInputSchema, type Field, type FieldCategory, type FieldInput } from '@ambocard/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useServices } from '../../services/servicesContext.ts';
+import { useProfile } from '../../store/hooks.ts';
+import { getEditableCategory } from './fieldInputs.ts';
+
+export interface FieldEditorTarget {
+    /** Without it, the editor creates a field. */
+    fieldId?: string;
+    category?: FieldCategory;
+    /** A card to check under "Add to". */
+    cardId?: string;
+    /** Set by the card editor, whose unsaved card "Add to" would change. */
+    hidesCards?: boolean;
+}
+
+interface FieldForm {
+    /** The edited field as it was when the form opened. */
+    field: Field | undefined;
+    form: UseFormReturn<FieldInput>;
+    /** Queues the field and adds it to `cards`. Resolves to whether the field was queued. */
+    saveField: (input: FieldInput, cards: Card[]) => Promise<boolean>;
+}
+
+export function useFieldForm(target: FieldEditorTarget): FieldForm {
+    const { cryptography } = useServices();
+    const enqueue = useEnqueue();
+    const { member, fields } = useProfile();
+    const [field] = useState(fields.find(({ id }) => id === target.fieldId));
+    const [fieldId] = useState(() => field?.id ?? cryptography.createUuid());
+
+    const form = useForm({
+        resolver: zodResolver(createFieldInputSchema(member.country)),
+        defaultValues: {
+            category: getEditableCategory(field?.category ?? target.category),
+            label: field?.label ?? '',
+            value: field?.value ?? '',
+        },
+    });
+
+    async function addFieldToCard({ id, name, purpose, durationDays, fieldIds, version }: Card): Promise<void> {
+        await enqueue('putCard', {
+            params: { id },
+            body: { name, purpose, durationDays, fieldIds: [...fieldIds, fieldId], baseVersion: version },
+        });
+    }
+
+    async function saveField(input: FieldInput, cards: Card[]): Promise<boolean> {
+        const isQueued = await enqueue('putField', {
+            params: { id: fieldId },
+            body: { ...input, baseVersion: field?.version },
+        });
+
+        if (isQueued) {
+            await Promise.all(cards.map(addFieldToCard));
+        }
+
+        return isQueued;
+    }
+
+    return { field, form, saveField };
+}
