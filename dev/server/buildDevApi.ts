@@ -1,10 +1,19 @@
 import { buildServer, type ServerDependencies } from '@ambocard/server/buildServer.ts';
 import { createDatabase } from '@ambocard/server/database/database.ts';
 import { createCallLimiter } from '@ambocard/server/http/callLimit.ts';
+import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { addDevSessionRoute, DEV_IDENTITY_SETTINGS } from './devIdentity.ts';
+import { registerFaultInjection } from './faultInjection.ts';
 import { shiftTime } from './timeShift.ts';
+
+/** The browser preview is served from another port. A phone needs no CORS, so production has none. */
+const PREVIEW_CORS_OPTIONS = {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['ETag', 'Retry-After', 'Date'],
+    maxAge: 600,
+};
 
 const timeShiftSchema = z.object({ offsetSeconds: z.number().nonnegative() });
 
@@ -24,6 +33,8 @@ export async function buildDevApi(
     const server = await buildServer(dependencies);
     server.addHook('onClose', () => dependencies.database.close());
 
+    await server.register(cors, PREVIEW_CORS_OPTIONS);
+    registerFaultInjection(server);
     addDevSessionRoute(server, dependencies.identity);
     server.post<{ Body: z.infer<typeof timeShiftSchema> }>(
         '/dev/time-shift',

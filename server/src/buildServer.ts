@@ -9,6 +9,7 @@ import { addInviteRoutes } from './modules/invites/routes.ts';
 import { addModerationRoutes } from './modules/moderation/routes.ts';
 import { addNearbyRoutes } from './modules/nearby/routes.ts';
 import { addProfileRoutes } from './modules/profile/routes.ts';
+import { addRatingRoutes } from './modules/ratings/routes.ts';
 import { addRelationRoutes } from './modules/relations/routes.ts';
 
 export interface ServerDependencies {
@@ -34,6 +35,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
     addInviteRoutes(server, publicUrl);
     addRelationRoutes(server);
     addNearbyRoutes(server);
+    addRatingRoutes(server);
     addModerationRoutes(server);
 
     return server;

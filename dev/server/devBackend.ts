@@ -1,0 +1,51 @@
+import { buildDevApi } from './buildDevApi.ts';
+import { createTemporaryDatabase } from './databases.ts';
+import { findFreePort } from './ports.ts';
+import { keepSeededMembersNearby } from './seed/nearbyPresence.ts';
+import { seedEmptyDatabase } from './seed/seed.ts';
+
+interface DevBackendOptions {
+    /** A migrated database. */
+    databaseUrl: string;
+    port: number;
+    /** This computer's address on the local network. Without it, the backend listens on loopback only. */
+    lanAddress?: string;
+    isSeeded: boolean;
+}
+
+export interface DevBackend {
+    url: string;
+    databaseUrl: string;
+    stop: () => Promise<void>;
+}
+
+/** Starts the dev API, the job worker and the dev OpenID provider. */
+export async function startDevBackend(options: DevBackendOptions): Promise<DevBackend> {
+    const { databaseUrl, port, lanAddress, isSeeded } = options;
+    const host = lanAddress ? '0.0.0.0' : 'localhost';
+    const publicUrl = `http://${lanAddress ?? 'localhost'}:${port}`;
+
+    const server = await buildDevApi(databaseUrl, { publicUrl });
+
+    if (isSeeded) {
+        await seedEmptyDatabase(server, databaseUrl);
+    }
+
+    const stopNearbyPings = isSeeded ? await keepSeededMembersNearby(server) : undefined;
+    await server.listen({ host, port });
+
+    async function stop(): Promise<void> {
+        stopNearbyPings?.();
+        await server.close();
+    }
+
+    return { url: publicUrl, databaseUrl, stop };
+}
+
+/** Starts the whole backend on a new database and a free port. `stop` also drops the database. */
+export async function startTemporaryBackend({ isSeeded = false } = {}): Promise<DevBackend> {
+    const database = await createTemporaryDatabase();
+    const backend = await startDevBackend({ databaseUrl: database.databaseUrl, port: await findFreePort(), isSeeded });
+
+    return { ...backend, stop: () => backend.stop().finally(() => database.drop()) };
+}
