@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { FakeServices } from '../fakes/fakeServices.ts';
-import { callDevRoute } from './devRoutes.ts';
 import { PanelSection } from './PanelSection.tsx';
 import { PanelSelect } from './PanelSelect.tsx';
 
@@ -23,7 +22,17 @@ export function NetworkSection({ services }: { services: FakeServices }): ReactE
     const [faultName, setFaultName] = useState(NO_FAULT);
 
     async function applyFault(name: string): Promise<void> {
-        await callDevRoute('PUT', `${services.config.apiUrl}/dev/faults`, { faults: FAULTS.get(name) });
+        // The browser's own fetch works while the fake phone is offline.
+        const response = await fetch(`${services.config.apiUrl}/dev/faults`, {
+            method: 'PUT',
+            headers: { 'Content-Type': 'application/json' },
+            body: JSON.stringify({ faults: FAULTS.get(name) }),
+        });
+
+        if (!response.ok) {
+            throw new Error(`PUT /dev/faults returned status=${response.status}`);
+        }
+
         setFaultName(name);
     }
 

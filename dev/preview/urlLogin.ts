@@ -1,8 +1,7 @@
 import { getRuntime } from '@ambocard/app/runtime/runtime.ts';
 import type { Services } from '@ambocard/app/services/services.ts';
-import { ROUTES } from '@ambocard/core';
+import { createDevSession } from '../fakes/fakeIdVerifier.ts';
 import { TEST_LOGINS } from '../server/testLogins.ts';
-import { callDevRoute } from './devRoutes.ts';
 
 /** Signs in as the test login that `?login=` names, and removes the parameter so that a reload keeps the session. */
 export async function signInFromUrl(services: Services): Promise<void> {
@@ -11,9 +10,6 @@ export async function signInFromUrl(services: Services): Promise<void> {
 
     if (login !== undefined) {
         window.history.replaceState(null, '', '/');
-
-        const response = await callDevRoute('POST', `${services.config.apiUrl}/dev/sessions`, login.identity);
-
-        await getRuntime(services).signIn(ROUTES.createSession.response.parse(await response.json()));
+        await getRuntime(services).signIn(await createDevSession(services, login.identity));
     }
 }
