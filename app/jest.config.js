@@ -11,6 +11,8 @@ const TRANSFORMED_PACKAGES = [
     'standard-navigation',
     '@shopify/flash-list',
     'eventsource-parser',
+    'fast-check',
+    'pure-rand',
 ];
 
 /** Directories under test/ whose suites import nothing from React Native, and so run only once. */
