@@ -1,0 +1,91 @@
+import {
+    AGE_BANDS,
+    canRequestAgain,
+    getRatingAvailability,
+    meetsMinAge,
+    type InvitePreview,
+    type Relation,
+} from '@ambocard/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/atoms/Button.tsx';
+import { Column } from '../../components/atoms/Column.tsx';
+import { Banner } from '../../components/molecules/Banner.tsx';
+import { InfoBox } from '../../components/molecules/InfoBox.tsx';
+import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
+import { SettingsRow } from '../../components/molecules/SettingsRow.tsx';
+import { formatClosure, formatShortName } from '../../formatting/relations.ts';
+import { useProfile } from '../../store/hooks.ts';
+import type { RelationView } from '../../sync/views.ts';
+import { CounterpartHeader } from './CounterpartHeader.tsx';
+import { NoteRow } from './NoteRow.tsx';
+import { RejectionBanners } from './RejectionBanners.tsx';
+
+/** Returns the counterpart as the recipient of a new request, or null when the relation cannot be renewed. */
+function createRenewalPreview(relation: Relation, minAge: number | null): InvitePreview | null {
+    const { firstName, ageBand, ratingSummary, isBlocked } = relation.counterpart;
+    const band = AGE_BANDS.find(({ name }) => name === ageBand);
+
+    if (!band || isBlocked || !canRequestAgain(relation)) {
+        return null;
+    }
+
+    // Only the age band is known, so a band that starts below minAge asks for an override.
+    return {
+        firstName,
+        ageBand: band.name,
+        ratingSummary,
+        requiredCategories: [],
+        meetsMinAge: meetsMinAge(band.minAge, minAge),
+    };
+}
+
+interface ClosedRelationContainerProps {
+    relation: RelationView;
+    onRate: () => void;
+    onEditNote: () => void;
+    onRequestAgain: (preview: InvitePreview) => void;
+}
+
+export function ClosedRelationContainer({
+    relation,
+    onRate,
+    onEditNote,
+    onRequestAgain,
+}: ClosedRelationContainerProps): ReactElement {
+    const { t } = useTranslation(['relations', 'moderation']);
+    const { counterpart, isEndPending, ownRating } = relation;
+    const name = formatShortName(counterpart);
+    const kind = relation.acceptedAt === null ? 'request' : 'relation';
+    const preview = createRenewalPreview(relation, useProfile().criteria.minAge);
+
+    return (
+        <ScreenFrame
+            footer={preview && <Button label={t('closed.requestAgain')} onPress={() => onRequestAgain(preview)} />}
+        >
+            <RejectionBanners relationId={relation.id} />
+            <CounterpartHeader {...relation} subtitle={formatClosure(relation)} />
+            {isEndPending ? (
+                <Banner
+                    tone="warning"
+                    title={t(`closed.${kind}.unsent`, { name })}
+                    message={t('closed.unsentMessage')}
+                />
+            ) : (
+                <InfoBox icon="eyeOff">{t(`closed.${kind}.summary`)}</InfoBox>
+            )}
+            {counterpart.isBlocked && <InfoBox icon="block">{t('moderation:block.status')}</InfoBox>}
+            <Column>
+                {getRatingAvailability(relation, new Date()).status === 'open' && (
+                    <SettingsRow
+                        icon="star"
+                        title={t('detail.rate')}
+                        subtitle={t(ownRating ? 'closed.editRating' : 'closed.addRating')}
+                        onPress={onRate}
+                    />
+                )}
+                <NoteRow note={relation.note} onPress={onEditNote} />
+            </Column>
+        </ScreenFrame>
+    );
+}

@@ -1,0 +1,70 @@
+import { isOpenStatus } from '@ambocard/core';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PendingSyncTag } from '../../components/atoms/PendingSyncTag.tsx';
+import { Tag } from '../../components/atoms/Tag.tsx';
+import { MemberRow } from '../../components/molecules/MemberRow.tsx';
+import { formatCardName, formatCardTerms } from '../../formatting/cards.ts';
+import { formatTimeLeft } from '../../formatting/dates.ts';
+import { joinWithDots } from '../../formatting/lists.ts';
+import { formatMemberName } from '../../formatting/members.ts';
+import { formatClosure, formatExpiry, getRequestStage } from '../../formatting/relations.ts';
+import { useProfile } from '../../store/hooks.ts';
+import type { RelationView } from '../../sync/views.ts';
+
+function useSubtitle(relation: RelationView): string {
+    const { t } = useTranslation('requests');
+    const card = useProfile().cards.find(({ id }) => id === relation.ownCardId);
+    const cardName = card ? formatCardName(card) : null;
+
+    if (!isOpenStatus(relation.status)) {
+        return formatClosure(relation);
+    }
+
+    if (relation.status === 'active') {
+        return joinWithDots([cardName, formatExpiry(relation.expiresAt)]);
+    }
+
+    const progress = joinWithDots([t(`stages.${getRequestStage(relation)}`), formatTimeLeft(relation.lapsesAt)]);
+    const terms = cardName ?? (relation.counterpartOffer && formatCardTerms(relation.counterpartOffer));
+
+    return terms ? `${progress}\n${terms}` : progress;
+}
+
+function StatusTag({ relation }: { relation: RelationView }): ReactElement | null {
+    const { t } = useTranslation('relations');
+
+    if (relation.isPendingSync) {
+        return <PendingSyncTag />;
+    }
+
+    if (relation.status !== 'active' || relation.expiresAt === null) {
+        return null;
+    }
+
+    const dayCount = differenceInCalendarDays(relation.expiresAt, new Date());
+
+    return dayCount > 1 ? null : <Tag tone="warning" label={t(dayCount === 1 ? 'endsTomorrow' : 'endsToday')} />;
+}
+
+interface RelationRowProps {
+    relation: RelationView;
+    onOpen: (relationId: string) => void;
+}
+
+export function RelationRow({ relation, onOpen }: RelationRowProps): ReactElement {
+    const { counterpart } = relation;
+    const subtitle = useSubtitle(relation);
+
+    return (
+        <MemberRow
+            name={formatMemberName(counterpart)}
+            subtitle={subtitle}
+            tag={<StatusTag relation={relation} />}
+            ratingSummary={counterpart.isDeleted ? null : counterpart.ratingSummary}
+            isVerified={!counterpart.isDeleted}
+            onPress={() => onOpen(relation.id)}
+        />
+    );
+}

@@ -1,0 +1,60 @@
+import { listCategories } from '@ambocard/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/atoms/Button.tsx';
+import { useConfirm } from '../../components/molecules/DialogProvider.tsx';
+import { InfoBox } from '../../components/molecules/InfoBox.tsx';
+import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
+import { formatDate } from '../../formatting/dates.ts';
+import { formatShortName, getRequestStage } from '../../formatting/relations.ts';
+import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useRuntime } from '../../runtime/useRuntime.ts';
+import { getCardFields } from '../../selectors/cards.ts';
+import { useProfile } from '../../store/hooks.ts';
+import type { RelationView } from '../../sync/views.ts';
+import { NotificationPermissionRow } from '../relations/NotificationPermissionRow.tsx';
+import { OwnCardSummary } from './OwnCardSummary.tsx';
+import { RequestHeader } from './RequestHeader.tsx';
+import { RequestTerms } from './RequestTerms.tsx';
+
+/** A request or counter-offer that awaits the counterpart, or an answer that is still in the outbox. */
+export function SentRequestContainer({ request }: { request: RelationView }): ReactElement {
+    const { t } = useTranslation('requests');
+    const { refresh } = useRuntime();
+    const { cards, fields } = useProfile();
+    const confirm = useConfirm();
+    const enqueue = useEnqueue();
+    const card = cards.find(({ id }) => id === request.ownCardId);
+    const name = formatShortName(request.counterpart);
+    const stage = getRequestStage(request);
+
+    async function withdrawRequest(): Promise<void> {
+        if (
+            await confirm({
+                title: t('withdraw.title'),
+                message: t('withdraw.message', { name }),
+                confirmLabel: t('withdraw.action'),
+                destructive: true,
+            })
+        ) {
+            await enqueue('endRelation', { params: { id: request.id } });
+        }
+    }
+
+    return (
+        <ScreenFrame
+            onRefresh={refresh}
+            footer={<Button variant="destructive" label={t('withdraw.action')} onPress={withdrawRequest} />}
+        >
+            <RequestHeader {...request} title={t(`headings.${stage}`, { name })} />
+            <OwnCardSummary card={card} />
+            <RequestTerms request={request} ownCategories={card ? listCategories(getCardFields(card, fields)) : []} />
+            <InfoBox icon="hourglass">
+                {stage === 'accepted'
+                    ? t('waiting.acceptance')
+                    : t('waiting.answer', { date: formatDate(request.lapsesAt) })}
+            </InfoBox>
+            <NotificationPermissionRow />
+        </ScreenFrame>
+    );
+}

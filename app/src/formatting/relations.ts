@@ -1,0 +1,49 @@
+import type { Counterpart, Relation } from '@ambocard/core';
+import { i18n } from '../locales/i18n.ts';
+import { isAwaitingAnswer } from '../selectors/requests.ts';
+import type { RelationView } from '../sync/views.ts';
+import { formatDate } from './dates.ts';
+import { formatMemberName } from './members.ts';
+
+export type RequestStage = 'received' | 'counterOfferReceived' | 'accepted' | 'sent' | 'counterOfferSent';
+
+/** Returns the step that a pending relation has reached, counting an answer that is still in the outbox. */
+export function getRequestStage(request: RelationView): RequestStage {
+    const isIncoming = request.direction === 'incoming';
+
+    if (isAwaitingAnswer(request)) {
+        return isIncoming ? 'received' : 'counterOfferReceived';
+    }
+
+    if (request.pendingWrites.includes('acceptRelation')) {
+        return 'accepted';
+    }
+
+    return isIncoming ? 'counterOfferSent' : 'sent';
+}
+
+export function formatExpiry(expiresAt: string | null): string {
+    return expiresAt === null
+        ? i18n.t('duration.permanent')
+        : i18n.t('relations:until', { date: formatDate(expiresAt) });
+}
+
+/** Returns how and when a closed relation ended, as in "Expired 3 Jan". */
+export function formatClosure({ status, acceptedAt, endedAt, createdAt }: Relation): string {
+    const date = formatDate(endedAt ?? createdAt);
+
+    if (status === 'declined') {
+        return i18n.t('relations:closure.declined', { date });
+    }
+
+    if (status === 'expired') {
+        return i18n.t(acceptedAt === null ? 'relations:closure.lapsed' : 'relations:closure.expired', { date });
+    }
+
+    return i18n.t(acceptedAt === null ? 'relations:closure.withdrawn' : 'relations:closure.ended', { date });
+}
+
+/** Returns the name to use in a sentence: the first name, or else the fullest one that the viewer may see. */
+export function formatShortName(counterpart: Counterpart): string {
+    return counterpart.firstName ?? formatMemberName(counterpart);
+}
