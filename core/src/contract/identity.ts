@@ -6,13 +6,13 @@ import type { RouteTable } from './routeDefinition.ts';
 /** The values of the `error` parameter on the app link that ends a verification. */
 export const VERIFICATION_ERRORS = ['cancelled', 'failed', 'provider_unavailable', 'underage', 'suspended'] as const;
 
-const eidCountrySchema = z.object({
+export const eidCountrySchema = z.object({
     country: countrySchema,
     eidName: z.string(),
     browserMode: z.enum(['webview', 'system']),
 });
 
-const sessionSchema = z.object({
+export const sessionSchema = z.object({
     id: idSchema,
     deviceName: z.string(),
     createdAt: timestampSchema,

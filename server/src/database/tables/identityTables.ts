@@ -1,5 +1,6 @@
+import type { JWK } from 'jose';
 import type { Generated } from 'kysely';
-import type { GeneratedTimestamp } from './columnTypes.ts';
+import type { GeneratedTimestamp, Timestamp } from './columnTypes.ts';
 
 export interface IdentityTables {
     session: {
@@ -10,4 +11,16 @@ export interface IdentityTables {
         createdAt: GeneratedTimestamp;
         lastUsedAt: GeneratedTimestamp;
     };
+    keyFingerprint: { fingerprint: Buffer };
+    verificationAttempt: {
+        stateHash: Buffer;
+        country: string;
+        nonce: string;
+        codeVerifier: string;
+        dpopKey: JWK | null;
+        appState: string;
+        appCodeChallenge: string;
+        expiresAt: Timestamp;
+    };
+    exchangeCode: { codeHash: Buffer; memberId: string; appCodeChallenge: string; expiresAt: Timestamp };
 }

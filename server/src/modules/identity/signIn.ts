@@ -1,49 +1,40 @@
-import { createHmac } from 'node:crypto';
-import { calculateAge, EMPTY_RATING_SUMMARY } from '@ambocard/core';
+import { calculateAge, MIN_MEMBER_AGE } from '@ambocard/core';
 import { assumeMember } from '../../database/database.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { generateToken, hashToken } from '../../http/tokens.ts';
 import { findMemberIdBySubject } from '../members/queries.ts';
 import { createInitialProfile } from '../profile/service.ts';
+import { refreshRatingSummary } from '../ratings/service.ts';
+import type { VerifiedIdentity } from './claims.ts';
+import { isSubjectSuspended, upsertMember, upsertSubject } from './queries.ts';
+import { hashSubject } from './subjectHash.ts';
+import { VerificationFailure } from './verificationFailure.ts';
 
-export interface VerifiedIdentity {
-    subject: string;
-    country: string;
-    legalName: string;
-    firstName: string | null;
-    birthDate: string;
-}
-
-export async function signIn(
+/** Creates the subject's account, or refreshes the verified data of their existing one. Returns the member ID. */
+export async function saveVerifiedMember(
     transaction: Transaction,
     subjectHashKey: string,
-    { subject, ...identity }: VerifiedIdentity
-): Promise<{ token: string; memberId: string }> {
-    const { db, now } = transaction;
-    const hash = createHmac('sha256', subjectHashKey).update(`${identity.country}:${subject}`).digest();
-    const { id: subjectId } = await db
-        .insertInto('subject')
-        .values({ hash })
-        .onConflict((conflict) => conflict.column('hash').doUpdateSet({ accountDeletedAt: null }))
-        .returning('id')
-        .executeTakeFirstOrThrow();
-    const isNewMember = (await findMemberIdBySubject(transaction, subjectId)) === null;
-    const { id: memberId } = await db
-        .insertInto('member')
-        .values({ subjectId, ...identity, ratingSummary: EMPTY_RATING_SUMMARY })
-        .onConflict((conflict) => conflict.column('subjectId').doUpdateSet(identity))
-        .returning('id')
-        .executeTakeFirstOrThrow();
+    identity: VerifiedIdentity
+): Promise<string> {
+    const age = calculateAge(identity.birthDate, transaction.now);
 
-    if (isNewMember) {
-        await createInitialProfile(await assumeMember(transaction, memberId), calculateAge(identity.birthDate, now));
+    if (age < MIN_MEMBER_AGE) {
+        throw new VerificationFailure('underage', `The subject is younger than MIN_MEMBER_AGE=${MIN_MEMBER_AGE}`);
     }
 
-    const token = generateToken();
-    await db
-        .insertInto('session')
-        .values({ memberId, tokenHash: hashToken(token), deviceName: '' })
-        .execute();
+    const subjectId = await upsertSubject(transaction, hashSubject(subjectHashKey, identity));
 
-    return { token, memberId };
+    if (await isSubjectSuspended(transaction, subjectId)) {
+        throw new VerificationFailure('suspended', `subjectId=${subjectId} is suspended`);
+    }
+
+    const isNewMember = (await findMemberIdBySubject(transaction, subjectId)) === null;
+    const memberId = await upsertMember(transaction, subjectId, identity);
+
+    if (isNewMember) {
+        await createInitialProfile(await assumeMember(transaction, memberId), age);
+        // The subject can have had an account before, whose received ratings still count.
+        await refreshRatingSummary(transaction, subjectId);
+    }
+
+    return memberId;
 }
