@@ -12,13 +12,22 @@ import {
 import { ratingSummarySchema } from './ratings.ts';
 import type { RouteTable } from './routeDefinition.ts';
 
+export const TRUST_SHARE_DURATIONS_HOURS = [24, 168] as const;
+
+/** Returns the link that opens another member's Share trust summary with `recipientLabel` filled in. */
+export function buildRatingRequestUrl(publicUrl: string, recipientLabel: string): string {
+    const query = recipientLabel === '' ? '' : `?label=${encodeURIComponent(recipientLabel)}`;
+
+    return `${publicUrl}/rating-request${query}`;
+}
+
 export const recipientLabelSchema = createTextSchema({
     maxLength: MAX_LENGTHS.recipientLabel,
     tooLongCode: 'recipient_label_too_long',
 });
 
 export const trustShareInputSchema = z.object({
-    durationHours: z.literal([24, 168]),
+    durationHours: z.literal(TRUST_SHARE_DURATIONS_HOURS),
     recipientLabel: recipientLabelSchema.nullish(),
 });
 

@@ -1,4 +1,12 @@
-import { formatCode, parseCode, RATING_PARAMETERS, recipientLabelSchema, STARS } from '@ambocard/core';
+import {
+    buildCodeUrl,
+    buildRatingRequestUrl,
+    formatCode,
+    parseCode,
+    RATING_PARAMETERS,
+    recipientLabelSchema,
+    STARS,
+} from '@ambocard/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { ApiError } from '../http/apiError.ts';
@@ -7,7 +15,8 @@ import { findLiveInvite } from '../modules/invites/queries.ts';
 import { getTrustSummary } from '../modules/trustShares/service.ts';
 import { sendPage } from './sendPage.ts';
 
-const APP_SCHEME = 'ambocard://';
+/** The path supplies the second slash. */
+const APP_BASE_URL = 'ambocard:/';
 
 // A repeated or invalid query parameter reads as empty, so that a damaged link still gets its page.
 const codeEntryQuerySchema = z.object({ code: z.string().optional().catch('') });
@@ -51,7 +60,7 @@ async function sendInvitePage(request: CodeRequest, reply: FastifyReply): Promis
         return invite;
     });
 
-    return sendPage(reply, 'invite', { code: formatCode(code), appUrl: `${APP_SCHEME}i/${code}` });
+    return sendPage(reply, 'invite', { code: formatCode(code), appUrl: buildCodeUrl('invite', APP_BASE_URL, code) });
 }
 
 function sendRatingRequestPage(
@@ -60,7 +69,7 @@ function sendRatingRequestPage(
 ): FastifyReply {
     return sendPage(reply, 'ratingRequest', {
         label,
-        appUrl: `${APP_SCHEME}rating-request?label=${encodeURIComponent(label)}`,
+        appUrl: buildRatingRequestUrl(APP_BASE_URL, label),
     });
 }
 

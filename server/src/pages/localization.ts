@@ -1,6 +1,6 @@
 import { LANGUAGES, type Language } from '@ambocard/core';
 import type { FastifyRequest } from 'fastify';
-import { createInstance } from 'i18next';
+import { createInstance, type TFunction } from 'i18next';
 import englishDocuments from './locales/en/documents.json' with { type: 'json' };
 import englishPages from './locales/en/pages.json' with { type: 'json' };
 import swedishDocuments from './locales/sv/documents.json' with { type: 'json' };
@@ -21,7 +21,7 @@ await i18n.init({
 
 interface Localization {
     language: Language;
-    t: (key: string, values?: Record<string, unknown>) => unknown;
+    t: TFunction;
     formatAverage: (average: number) => string;
     formatCountry: (countryCode: string) => string | undefined;
     formatDateTime: (timestamp: string) => string;
