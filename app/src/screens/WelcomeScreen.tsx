@@ -3,5 +3,5 @@ import { WelcomeContainer } from '../containers/welcome/WelcomeContainer.tsx';
 import type { AppScreenProps } from '../navigation/types.ts';
 
 export function WelcomeScreen({ navigation }: AppScreenProps<'Welcome'>): ReactElement {
-    return <WelcomeContainer onCheckTrustCode={() => navigation.navigate('TrustViewer', {})} />;
+    return <WelcomeContainer onCheckTrustCode={() => navigation.navigate('TrustViewer')} />;
 }

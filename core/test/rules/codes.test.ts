@@ -21,6 +21,7 @@ describe('parseCode', () => {
         ['an empty input', ''],
         ['a missing character', '7KQ4M20'],
         ['an extra character', '7KQ4M2011'],
+        ['a message of more than 2,000 characters', 'https://ambocard.example/t/7KQ4M201'.padEnd(2_001, '.')],
         ['the excluded letter U', '7KQ4M20U'],
         ['the link of another kind of code', 'https://ambocard.example/i/7KQ4M201'],
     ])('returns null for %s', (_description, input) => {
