@@ -1,12 +1,20 @@
 import { buildServer, type ServerDependencies } from '@ambocard/server/buildServer.ts';
 import { createDatabase } from '@ambocard/server/database/database.ts';
 import { createCallLimiter } from '@ambocard/server/http/callLimit.ts';
+import type { PageSettings } from '@ambocard/server/pages/settings.ts';
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { addDevSessionRoute, DEV_IDENTITY_SETTINGS } from './devIdentity.ts';
 import { registerFaultInjection } from './faultInjection.ts';
 import { shiftTime } from './timeShift.ts';
+
+const DEV_PAGE_SETTINGS: PageSettings = {
+    operatorName: 'Example Operator AB',
+    operatorEmail: 'privacy@operator.example',
+    androidPackageName: 'app.ambocard',
+    androidCertificateFingerprints: [],
+};
 
 /** The browser preview is served from another port. A phone needs no CORS, so production has none. */
 const PREVIEW_CORS_OPTIONS = {
@@ -24,10 +32,12 @@ export async function buildDevApi(
 ): Promise<FastifyInstance> {
     const dependencies: ServerDependencies = {
         database: createDatabase(databaseUrl),
+        databaseUrl,
         callLimiter: createCallLimiter(),
         publicUrl: 'http://localhost:3000',
         http: { log: { level: 'error' }, trustProxy: false },
         identity: DEV_IDENTITY_SETTINGS,
+        pages: DEV_PAGE_SETTINGS,
         ...overrides,
     };
     const server = await buildServer(dependencies);

@@ -1,6 +1,9 @@
+import { startJobWorker } from '@ambocard/server/jobs/jobWorker.ts';
 import { buildDevApi } from './buildDevApi.ts';
 import { createTemporaryDatabase } from './databases.ts';
+import { startDevOpenIdProvider } from './openIdProvider/startDevOpenIdProvider.ts';
 import { findFreePort } from './ports.ts';
+import { createPushRecorder } from './pushRecorder.ts';
 import { keepSeededMembersNearby } from './seed/nearbyPresence.ts';
 import { seedEmptyDatabase } from './seed/seed.ts';
 
@@ -25,18 +28,25 @@ export async function startDevBackend(options: DevBackendOptions): Promise<DevBa
     const host = lanAddress ? '0.0.0.0' : 'localhost';
     const publicUrl = `http://${lanAddress ?? 'localhost'}:${port}`;
 
-    const server = await buildDevApi(databaseUrl, { publicUrl });
+    const openIdProvider = await startDevOpenIdProvider({ host, publicUrl });
+    const server = await buildDevApi(databaseUrl, { publicUrl, identity: openIdProvider.identity });
+    const pushRecorder = createPushRecorder();
+    server.get('/dev/pushes', () => ({ messages: pushRecorder.messages }));
 
     if (isSeeded) {
         await seedEmptyDatabase(server, databaseUrl);
     }
 
     const stopNearbyPings = isSeeded ? await keepSeededMembersNearby(server) : undefined;
+    const { database, log } = server;
+    const worker = await startJobWorker(databaseUrl, { database, pushGateway: pushRecorder, log });
     await server.listen({ host, port });
 
     async function stop(): Promise<void> {
         stopNearbyPings?.();
+        await worker.stop();
         await server.close();
+        await openIdProvider.close();
     }
 
     return { url: publicUrl, databaseUrl, stop };
