@@ -46,8 +46,5 @@ export function getNotificationDestination(data: unknown): Destination | null {
         return null;
     }
 
-    return {
-        name: pushData.kind === 'request' ? 'RequestDetail' : 'RelationDetail',
-        params: { relationId: pushData.relationId },
-    };
+    return { name: 'RelationDetail', params: { relationId: pushData.relationId } };
 }

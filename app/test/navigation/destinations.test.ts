@@ -36,13 +36,13 @@ test.each([
     expect(getLinkDestination(url)).toBeNull();
 });
 
-test.each([
-    ['request', 'RequestDetail'],
-    ['acceptance', 'RelationDetail'],
-])('routes a notification of kind %s to %s', (kind, name) => {
+test.each(['request', 'acceptance'])('routes a notification of kind %s to its relation', (kind) => {
     const relationId = randomUUID();
 
-    expect(getNotificationDestination({ kind, relationId })).toEqual({ name, params: { relationId } });
+    expect(getNotificationDestination({ kind, relationId })).toEqual({
+        name: 'RelationDetail',
+        params: { relationId },
+    });
 });
 
 test.each([{ kind: 'refresh' }, { kind: 'request' }, null])('ignores the notification data %j', (data) => {
