@@ -3,9 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { UiProvider } from './components/UiProvider.tsx';
+import { PressErrorContext } from './components/usePressGuard.ts';
 import { useDeviceLanguage } from './locales/useDeviceLanguage.ts';
 import { AppNavigator } from './navigation/AppNavigator.tsx';
 import { DataProvider } from './providers/DataProvider.tsx';
+import { getRuntime } from './runtime/runtime.ts';
 import type { Services } from './services/services.ts';
 import { ServicesContext } from './services/servicesContext.ts';
 import { useAppFonts } from './theme/useAppFonts.ts';
@@ -31,11 +33,13 @@ export function App({ services }: { services: Services }): ReactElement | null {
         <GestureHandlerRootView>
             <StatusBar style="auto" />
             <ServicesContext value={services}>
-                <UiProvider>
-                    <DataProvider>
-                        <AppNavigator />
-                    </DataProvider>
-                </UiProvider>
+                <PressErrorContext value={getRuntime(services).showError}>
+                    <UiProvider>
+                        <DataProvider>
+                            <AppNavigator />
+                        </DataProvider>
+                    </UiProvider>
+                </PressErrorContext>
             </ServicesContext>
         </GestureHandlerRootView>
     );

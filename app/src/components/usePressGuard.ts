@@ -1,7 +1,10 @@
-import { useRef, useState } from 'react';
+import { createContext, use, useRef, useState } from 'react';
 
 /** A handler that returns a promise keeps its control busy until the promise settles. */
 export type PressHandler = () => unknown;
+
+/** Receives the rejection of a press handler. */
+export const PressErrorContext = createContext<((error: unknown) => void) | undefined>(undefined);
 
 interface PressGuard {
     isRunning: boolean;
@@ -10,6 +13,7 @@ interface PressGuard {
 
 /** Ignores presses while the promise of the previous press is pending, so that a double tap acts once. */
 export function usePressGuard(onPress: PressHandler | undefined): PressGuard {
+    const onError = use(PressErrorContext);
     const [isRunning, setIsRunning] = useState(false);
     // The second tap can arrive before the state above has rendered.
     const isLocked = useRef(false);
@@ -28,7 +32,7 @@ export function usePressGuard(onPress: PressHandler | undefined): PressGuard {
 
         if (result instanceof Promise) {
             setLocked(true);
-            void result.finally(() => setLocked(false));
+            result.finally(() => setLocked(false)).catch(onError);
         }
     }
 

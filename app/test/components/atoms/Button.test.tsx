@@ -1,5 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Button } from '../../../src/components/atoms/Button.tsx';
+import { PressErrorContext } from '../../../src/components/usePressGuard.ts';
 import { pressButton } from '../../support/screenActions.ts';
 
 async function renderPressedButton() {
@@ -32,4 +33,18 @@ test('accepts a press after its handler has resolved', async () => {
     await pressButton('Save');
 
     expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+test('reports the rejection of its handler', async () => {
+    const error = new Error('The handler failed');
+    const onError = jest.fn();
+    await render(
+        <PressErrorContext value={onError}>
+            <Button label="Save" onPress={() => Promise.reject(error)} />
+        </PressErrorContext>
+    );
+
+    await pressButton('Save');
+
+    expect(onError).toHaveBeenCalledWith(error);
 });
