@@ -44,7 +44,7 @@ export function MainTabs(): ReactElement {
                 tabBarLabelPosition: 'below-icon',
                 tabBarAllowFontScaling: false,
                 tabBarInactiveTintColor: colors.onSurfaceVariant,
-                tabBarBadgeStyle: { color: colors.onPrimary },
+                tabBarBadgeStyle: { end: -spacing.md, fontSize: typography.caption.fontSize, color: colors.onPrimary },
             }}
         >
             <Tab.Screen

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { Colors } from '../../theme/colors.ts';
 import { radii } from '../../theme/tokens.ts';
 import { useColors } from '../../theme/useColors.ts';
 import { Icon } from './Icon.tsx';
@@ -13,12 +14,15 @@ interface IndicatorProps {
     checked: boolean;
 }
 
+function getFillStyle(checked: boolean, colors: Colors): ViewStyle {
+    return checked ? { borderColor: colors.primary, backgroundColor: colors.primary } : { borderColor: colors.outline };
+}
+
 export function CheckboxIndicator({ checked }: IndicatorProps): ReactElement {
     const colors = useColors();
-    const checkedStyle = { borderColor: colors.primary, backgroundColor: colors.primary };
 
     return (
-        <View style={[styles.mark, styles.checkbox, checked ? checkedStyle : { borderColor: colors.outline }]}>
+        <View style={[styles.mark, styles.checkbox, getFillStyle(checked, colors)]}>
             {checked && <Icon name="check" color="onPrimary" size={18} strokeWidth={2.5} />}
         </View>
     );
@@ -36,6 +40,7 @@ export function RadioIndicator({ checked }: IndicatorProps): ReactElement {
 
 export function SwitchIndicator({ checked }: IndicatorProps): ReactElement {
     const colors = useColors();
+    const thumbColor = checked ? colors.onPrimary : colors.outline;
     const offset = checked ? THUMB_TRAVEL : 0;
     const [translateX] = useState(() => new Animated.Value(offset));
 
@@ -44,8 +49,8 @@ export function SwitchIndicator({ checked }: IndicatorProps): ReactElement {
     }, [translateX, offset]);
 
     return (
-        <View style={[styles.track, { backgroundColor: checked ? colors.primary : colors.outline }]}>
-            <Animated.View style={[styles.thumb, { backgroundColor: colors.surface, transform: [{ translateX }] }]} />
+        <View style={[styles.track, getFillStyle(checked, colors)]}>
+            <Animated.View style={[styles.thumb, { backgroundColor: thumbColor, transform: [{ translateX }] }]} />
         </View>
     );
 }
@@ -55,6 +60,6 @@ const styles = StyleSheet.create({
     checkbox: { borderRadius: radii.tag },
     radio: { borderRadius: radii.round },
     radioDot: { width: 12, height: 12, borderRadius: radii.round },
-    track: { width: 48, height: 28, padding: 3, borderRadius: radii.round },
-    thumb: { width: 22, height: 22, borderRadius: radii.round },
+    track: { width: 48, height: 28, padding: 2.5, borderWidth: 1.5, borderRadius: radii.round },
+    thumb: { width: 20, height: 20, borderRadius: radii.round },
 });

@@ -37,7 +37,7 @@ export function TextField({
                 onPress={focusInput}
                 style={[inputStyles.box, { borderColor: error ? colors.error : validBorderColor }]}
             >
-                <AppText aria-hidden variant="caption" color={isFocused ? 'primary' : 'onSurfaceVariant'}>
+                <AppText aria-hidden variant="caption" color={isFocused && !error ? 'primary' : 'onSurfaceVariant'}>
                     {label}
                 </AppText>
                 <TextInput

@@ -72,7 +72,12 @@ export function ListRow({
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: TOUCH_TARGET_SIZE },
     grouped: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-    standalone: { marginHorizontal: -spacing.sm, paddingHorizontal: spacing.sm, borderRadius: radii.control },
+    standalone: {
+        marginHorizontal: -spacing.sm,
+        paddingHorizontal: spacing.sm,
+        paddingVertical: spacing.xs,
+        borderRadius: radii.control,
+    },
     disabled: { opacity: DISABLED_OPACITY },
     iconRing: { padding: spacing.sm, borderWidth: 1, borderRadius: radii.round },
 });
