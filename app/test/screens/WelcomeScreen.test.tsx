@@ -11,7 +11,7 @@ function renderWelcome(prepare?) {
     return renderApp({ isSignedIn: false, prepare });
 }
 
-async function pressButton(name: string | RegExp) {
+async function pressEnabledButton(name: string | RegExp) {
     await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
@@ -34,7 +34,7 @@ describe('the country picker', () => {
     test('lists the configured countries by name', async () => {
         await renderWelcome();
 
-        await pressButton(/^Country/);
+        await pressEnabledButton(/^Country/);
 
         expect(screen.getAllByRole('radio')).toEqual(
             ['Denmark', 'Sweden'].map((name) => screen.getByRole('radio', { name }))
@@ -45,9 +45,9 @@ describe('the country picker', () => {
         const verifyIdentity = jest.fn().mockResolvedValue({ status: 'pending' });
         await renderWelcome(({ services }) => Object.assign(services.idVerifier, { verifyIdentity }));
 
-        await pressButton(/^Country/);
+        await pressEnabledButton(/^Country/);
         await fireEvent.press(screen.getByRole('radio', { name: 'Denmark' }));
-        await pressButton('Verify with eID');
+        await pressEnabledButton('Verify with eID');
 
         expect(verifyIdentity).toHaveBeenCalledWith({ country: 'DK', eidName: 'MitID', browserMode: 'system' });
     });
@@ -64,7 +64,7 @@ describe('a verification', () => {
     ])('that ends as %s shows its cause', async (failure, message) => {
         await renderWelcome(({ services }) => services.idVerifier.setFailure(failure));
 
-        await pressButton('Verify with eID');
+        await pressEnabledButton('Verify with eID');
 
         expect(await screen.findByRole('heading', { name: 'Verification not completed' })).toBeOnTheScreen();
         expect(screen.getByText(message)).toBeOnTheScreen();
@@ -72,10 +72,10 @@ describe('a verification', () => {
 
     test('can be retried', async () => {
         const app = await renderWelcome(({ services }) => services.idVerifier.setFailure('cancelled'));
-        await pressButton('Verify with eID');
+        await pressEnabledButton('Verify with eID');
         app.services.idVerifier.setFailure(null);
 
-        await pressButton('Try again');
+        await pressEnabledButton('Try again');
 
         expect(await findProfileTab()).toBeOnTheScreen();
     });
@@ -85,7 +85,7 @@ describe('a verification', () => {
             jest.spyOn(services.idVerifier, 'verifyIdentity').mockResolvedValue({ status: 'pending' })
         );
 
-        await pressButton('Verify with eID');
+        await pressEnabledButton('Verify with eID');
 
         expect(await screen.findByText('Finish in your browser')).toBeOnTheScreen();
     });
@@ -107,7 +107,7 @@ describe('the real verifier', () => {
     test('signs in through the WebView', async () => {
         await renderWithStoredAttempt();
 
-        await pressButton('Verify with eID');
+        await pressEnabledButton('Verify with eID');
         await requestLoad(buildResultLink(await findWebViewUrl()));
 
         expect(await findProfileTab()).toBeOnTheScreen();
@@ -150,7 +150,7 @@ describe('without the API', () => {
         await screen.findByText('Verification isn’t available');
         app.stub.setFaults({});
 
-        await pressButton('Try again');
+        await pressEnabledButton('Try again');
 
         expect(await screen.findByRole('button', { name: /^Country/ })).toBeOnTheScreen();
     });
@@ -168,7 +168,7 @@ test('a remote sign-out is explained', async () => {
 test('a trust code can be checked without an account', async () => {
     await renderWelcome();
 
-    await pressButton('Check a trust code');
+    await pressEnabledButton('Check a trust code');
 
     expect(await screen.findByLabelText('Code or link')).toBeOnTheScreen();
 });
@@ -179,7 +179,7 @@ test.each([
 ])('%s opens %s', async (name, path) => {
     const { services } = await renderWelcome();
 
-    await pressButton(name);
+    await pressEnabledButton(name);
 
     expect(services.links.getOpenedUrls()).toEqual([services.config.linkUrl + path]);
 });
