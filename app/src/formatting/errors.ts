@@ -2,6 +2,7 @@ import { isApiErrorCode, isInputErrorCode, LIMITS, type LimitName, type Problem 
 import { ApiError, NetworkError } from '../api/errors.ts';
 import { i18n } from '../locales/i18n.ts';
 import { OutboxFullError } from '../sync/outbox/outbox.ts';
+import { formatInputError } from './inputErrors.ts';
 
 function isLimitName(name: string): name is LimitName {
     return Object.hasOwn(LIMITS, name);
@@ -12,7 +13,7 @@ export function formatProblem({ code, issues = [], limit }: Problem): string {
     const inputErrorCode = issues.map((issue) => issue.code).find(isInputErrorCode);
 
     if (inputErrorCode) {
-        return i18n.t(`inputErrors:${inputErrorCode}`);
+        return formatInputError(inputErrorCode);
     }
 
     if (limit && isLimitName(limit.name)) {

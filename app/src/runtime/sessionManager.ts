@@ -106,6 +106,13 @@ export function createSessionManager({ services, stores, clearContacts }: Sessio
         }
     }
 
+    // The first refresh of a large account downloads relations long after the profile has arrived.
+    stores.view.subscribe((view, previous) => {
+        if (memberSync !== null && view.profile !== null && previous.profile === null) {
+            stores.session.setState({ status: 'signedIn' });
+        }
+    });
+
     return {
         getMemberSync: () => memberSync,
         async restoreSession() {

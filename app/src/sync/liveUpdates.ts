@@ -2,6 +2,10 @@ import type { ApiClient } from '../api/apiClient.ts';
 import { createLogger } from '../runtime/logger.ts';
 import type { Unsubscribe } from '../services/unsubscribe.ts';
 import { calculateRetryDelayMs } from './backoff.ts';
+import { coalesceCalls } from './concurrency.ts';
+
+/** A refresh makes four or more calls, so an unthrottled burst of events could use up LIMITS.callsPerMinute. */
+export const MIN_REFRESH_INTERVAL_MS = 1_000;
 
 const log = createLogger('events');
 
@@ -9,8 +13,14 @@ const log = createLogger('events');
 export function subscribeToLiveUpdates(api: ApiClient, onRefresh: () => void): Unsubscribe {
     let connection: AbortController | undefined;
     let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+    let throttleTimer: ReturnType<typeof setTimeout> | undefined;
     let failureCount = 0;
     let isSubscribed = true;
+
+    const refreshThrottled = coalesceCalls(async () => {
+        onRefresh();
+        await new Promise<void>((resolve) => (throttleTimer = setTimeout(resolve, MIN_REFRESH_INTERVAL_MS)));
+    });
 
     function onOpen(): void {
         failureCount = 0;
@@ -26,8 +36,10 @@ export function subscribeToLiveUpdates(api: ApiClient, onRefresh: () => void): U
     }
 
     function openStream(): void {
+        const listener = { onOpen, onRefresh: () => void refreshThrottled() };
+
         connection = new AbortController();
-        api.streamEvents({ onOpen, onRefresh }, connection).then(scheduleReconnect, scheduleReconnect);
+        api.streamEvents(listener, connection).then(scheduleReconnect, scheduleReconnect);
     }
 
     openStream();
@@ -35,6 +47,7 @@ export function subscribeToLiveUpdates(api: ApiClient, onRefresh: () => void): U
     return () => {
         isSubscribed = false;
         clearTimeout(reconnectTimer);
+        clearTimeout(throttleTimer);
         connection?.abort();
     };
 }
