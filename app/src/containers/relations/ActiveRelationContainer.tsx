@@ -2,7 +2,6 @@ import { getOfferedExpiries, hasCounterpartOfferedMoreTime } from '@ambocard/cor
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/atoms/Button.tsx';
-import { Column } from '../../components/atoms/Column.tsx';
 import { Banner } from '../../components/molecules/Banner.tsx';
 import { useConfirm } from '../../components/molecules/DialogProvider.tsx';
 import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
@@ -75,16 +74,14 @@ export function ActiveRelationContainer({
                 />
             )}
             <SharedFields fields={relation.fields} onRate={onRate} />
-            <Column>
-                <RelationContactSyncRow relation={relation} onOpenContactLinks={onOpenContactLinks} />
-                <SettingsRow
-                    icon="cards"
-                    title={t('changeCard.title')}
-                    subtitle={card && t('detail.ownCard', { name, cardName: formatCardName(card) })}
-                    onPress={onChangeCard}
-                />
-                <NoteRow note={relation.note} onPress={onEditNote} />
-            </Column>
+            <RelationContactSyncRow relation={relation} onOpenContactLinks={onOpenContactLinks} />
+            <SettingsRow
+                icon="cards"
+                title={t('changeCard.title')}
+                subtitle={card && t('detail.ownCard', { name, cardName: formatCardName(card) })}
+                onPress={onChangeCard}
+            />
+            <NoteRow note={relation.note} onPress={onEditNote} />
         </ScreenFrame>
     );
 }

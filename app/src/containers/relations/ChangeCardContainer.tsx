@@ -20,8 +20,8 @@ import { useEnqueue } from '../../runtime/useEnqueue.ts';
 import { getCardFields } from '../../selectors/cards.ts';
 import { useProfile } from '../../store/hooks.ts';
 import { useEndingConfirmation } from '../cards/useEndingConfirmation.ts';
+import { CardOptions } from '../requests/CardOptions.tsx';
 import { ExpiryInfo } from '../requests/ExpiryInfo.tsx';
-import { OwnCardSelect } from '../requests/OwnCardSelect.tsx';
 
 /** The relation ends at the earlier of the two sides' expiries, so more time is only an offer. */
 function ResultingExpiry({ relation, card }: { relation: Relation; card: Card }): ReactElement {
@@ -86,12 +86,6 @@ export function ChangeCardContainer({ relation, onEditCard, onDone }: ChangeCard
 
     return (
         <ScreenFrame footer={<Button label={t('changeCard.action')} disabled={!card} onPress={changeCard} />}>
-            <OwnCardSelect
-                card={card}
-                requiredCategories={relation.ownAgreedCategories}
-                onSelect={({ id }) => setCardId(id)}
-                onEditCard={onEditCard}
-            />
             {isEnding ? (
                 <Banner
                     tone="warning"
@@ -107,6 +101,12 @@ export function ChangeCardContainer({ relation, onEditCard, onDone }: ChangeCard
                     {card && <ResultingExpiry relation={relation} card={card} />}
                 </>
             )}
+            <CardOptions
+                card={card}
+                requiredCategories={relation.ownAgreedCategories}
+                onSelect={({ id }) => setCardId(id)}
+                onEditCard={onEditCard}
+            />
         </ScreenFrame>
     );
 }

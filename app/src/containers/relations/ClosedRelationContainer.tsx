@@ -9,7 +9,6 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/atoms/Button.tsx';
-import { Column } from '../../components/atoms/Column.tsx';
 import { Banner } from '../../components/molecules/Banner.tsx';
 import { InfoBox } from '../../components/molecules/InfoBox.tsx';
 import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
@@ -75,17 +74,15 @@ export function ClosedRelationContainer({
                 <InfoBox icon="eyeOff">{t(`closed.${kind}.summary`)}</InfoBox>
             )}
             {counterpart.isBlocked && <InfoBox icon="block">{t('moderation:block.status')}</InfoBox>}
-            <Column>
-                {getRatingAvailability(relation, new Date()).status === 'open' && (
-                    <SettingsRow
-                        icon="star"
-                        title={t('detail.rate')}
-                        subtitle={t(ownRating ? 'closed.editRating' : 'closed.addRating')}
-                        onPress={onRate}
-                    />
-                )}
-                <NoteRow note={relation.note} onPress={onEditNote} />
-            </Column>
+            {getRatingAvailability(relation, new Date()).status === 'open' && (
+                <SettingsRow
+                    icon="star"
+                    title={t('detail.rate')}
+                    subtitle={t(ownRating ? 'closed.editRating' : 'closed.addRating')}
+                    onPress={onRate}
+                />
+            )}
+            <NoteRow note={relation.note} onPress={onEditNote} />
         </ScreenFrame>
     );
 }

@@ -27,9 +27,9 @@ export function CounterpartHeader({ counterpart, subtitle, isPendingSync }: Coun
                 </AppText>
                 {!counterpart.isDeleted && <VerifiedBadge />}
             </Row>
-            <Row justify="center" wrap>
+            <Row gap="xs" justify="center" wrap>
                 <AppText variant="bodySmall" color="onSurfaceVariant">
-                    {subtitle}
+                    {counterpart.isDeleted ? subtitle : `${subtitle} ·`}
                 </AppText>
                 {!counterpart.isDeleted && <RatingLabel ratingSummary={counterpart.ratingSummary} showCount />}
                 {isPendingSync && <PendingSyncTag />}

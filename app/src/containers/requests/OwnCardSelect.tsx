@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardSheet, type CardChoiceProps } from './CardSheet.tsx';
+import type { CardOptionsProps } from './CardOptions.tsx';
+import { CardSheet } from './CardSheet.tsx';
 import { OwnCardSummary } from './OwnCardSummary.tsx';
 
-export function OwnCardSelect(props: CardChoiceProps): ReactElement {
+export function OwnCardSelect(props: CardOptionsProps): ReactElement {
     const { t } = useTranslation('requests');
     const [isSheetVisible, setIsSheetVisible] = useState(false);
 

@@ -35,12 +35,12 @@ export function RequestHeader({ title, counterpart, isPendingSync }: RequestHead
                 <AppText role="heading" variant="title" align="center">
                     {title}
                 </AppText>
-                <Row justify="center" wrap>
+                <Row gap="xs" justify="center" wrap>
                     {counterpart?.ageBand && (
                         <>
                             <Tag tone="success" label={t('common:verifiedWithEid')} />
                             <AppText variant="bodySmall" color="onSurfaceVariant">
-                                {formatAgeBand(counterpart.ageBand)}
+                                {` ${formatAgeBand(counterpart.ageBand)} ·`}
                             </AppText>
                             <RatingLabel ratingSummary={counterpart.ratingSummary} showCount />
                         </>
