@@ -10,6 +10,7 @@ function createClientAuthentication({ clientAuthentication: settings }: EidProvi
             return openId.ClientSecretBasic(settings.clientSecret);
         case 'client_secret_post':
             return openId.ClientSecretPost(settings.clientSecret);
+
         case 'private_key_jwt':
             return (serverMetadata, ...request) => {
                 const authenticate = openId.PrivateKeyJwt(settings.key, {

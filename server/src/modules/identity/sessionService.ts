@@ -3,7 +3,6 @@ import type { SessionTransaction, Transaction } from '../../database/transaction
 import { ApiError } from '../../http/apiError.ts';
 import { generateToken, hashToken } from '../../http/tokens.ts';
 import { lockOwnMember } from '../members/service.ts';
-import { enqueueChangeNotification } from '../notifications/enqueue.ts';
 import { isSubjectSuspended } from './queries.ts';
 import { deleteSessions, insertSession, listLiveSessions } from './sessionQueries.ts';
 
@@ -41,7 +40,4 @@ export async function endSession(transaction: SessionTransaction, sessionId: str
     if ((await deleteSessions(transaction, transaction.memberId, [sessionId])) === 0) {
         throw new ApiError('not_found', `The member has no session with sessionId=${sessionId}`);
     }
-
-    // The event makes a signed-out phone that is online call the API, whose 401 purges other people's values.
-    await enqueueChangeNotification(transaction);
 }

@@ -46,7 +46,7 @@ function buildAppLink({ settings }: VerificationContext, appState: string | unde
     return appLink;
 }
 
-/** Every failure ends at the app link, because an error response would leave the person in the browser. */
+/** An unexpected error also ends at the app link, because an error response would leave the person in the browser. */
 function reportFailure({ log }: VerificationContext, country: string | undefined, error: unknown): Outcome {
     if (!(error instanceof VerificationFailure)) {
         log.error({ err: error, country }, 'Verification failed');
