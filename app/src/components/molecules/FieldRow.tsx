@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../assets/icons.ts';
 import { spacing, TOUCH_TARGET_SIZE } from '../../theme/tokens.ts';
 import { AppText } from '../atoms/AppText.tsx';
-import { Column } from '../atoms/Column.tsx';
 import { Icon } from '../atoms/Icon.tsx';
 import { PendingSyncTag } from '../atoms/PendingSyncTag.tsx';
 import { Row } from '../atoms/Row.tsx';
@@ -27,15 +26,15 @@ export function FieldRow({ icon, label, value, isPending, onPress, trailing }: F
     const content = (
         <>
             <Icon name={icon} size={22} />
-            <Column grow>
-                <Row justify="space-between" wrap>
+            <Row grow wrap gap="xs" justify="space-between">
+                <View style={styles.text}>
                     <AppText variant="caption" color="onSurfaceVariant">
                         {label}
                     </AppText>
-                    {isPending && <PendingSyncTag />}
-                </Row>
-                <AppText selectable={!onPress}>{value}</AppText>
-            </Column>
+                    <AppText selectable={!onPress}>{value}</AppText>
+                </View>
+                {isPending && <PendingSyncTag />}
+            </Row>
         </>
     );
 
@@ -68,6 +67,7 @@ const styles = StyleSheet.create({
         paddingLeft: spacing.lg,
         paddingVertical: spacing.md,
     },
+    text: { maxWidth: '100%' },
     endPadding: { paddingRight: spacing.lg },
     trailing: { alignItems: 'center', minWidth: TOUCH_TARGET_SIZE, marginRight: 2 },
 });
