@@ -4,7 +4,9 @@ import { createContext, use, useRef, useState } from 'react';
 export type PressHandler = () => unknown;
 
 /** Receives the rejection of a press handler. */
-export const PressErrorContext = createContext<((error: unknown) => void) | undefined>(undefined);
+export const PressErrorContext = createContext<(error: unknown) => void>((error) => {
+    throw error;
+});
 
 interface PressGuard {
     isRunning: boolean;

@@ -5,7 +5,6 @@ import { FieldEditorContainer } from '../../../src/containers/profile/FieldEdito
 import { formatInputError } from '../../../src/formatting/inputErrors.ts';
 import { en } from '../../../src/locales/en/index.ts';
 import { ServicesContext } from '../../../src/services/servicesContext.ts';
-import { enterText } from '../../support/screenActions.ts';
 import { waitForRequest } from '../../support/sentRequests.ts';
 import { startPhone } from '../../support/startPhone.ts';
 
@@ -27,7 +26,8 @@ async function submitValue({ category, input }: FieldValueCase) {
         </ServicesContext>
     );
 
-    await enterText(inputLabel, input);
+    // userEvent would drop an unpaired surrogate from the end of the input.
+    await fireEvent.changeText(screen.getByLabelText(inputLabel), input);
     await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
     return { phone, inputLabel };
