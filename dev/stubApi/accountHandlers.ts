@@ -13,7 +13,16 @@ export function createCredentials(account: StubAccount): RouteResponse<'createSe
 function createProfileHandlers(account: StubAccount): StubHandlers {
     return {
         getProfile: () => account.profile,
-        exportAccount: () => account.profile,
+        exportAccount: () => ({
+            ...account.profile,
+            exportedAt: new Date().toISOString(),
+            relations: [],
+            sessions: [],
+            invites: [],
+            trustShares: [],
+            blocks: [],
+            reports: [],
+        }),
         putField({ params, body: { baseVersion = 0, ...values } }) {
             const field = { ...params, ...values, version: baseVersion + 1, updatedAt: new Date().toISOString() };
             account.profile = { ...account.profile, fields: upsertRecord(account.profile.fields, field) };
