@@ -50,7 +50,8 @@ export function createRefresher({ api, cache, canSend, onStateChange }: Refreshe
             return;
         }
 
-        onStateChange({ isRefreshing: true, hasRefreshFailed: failureCount > 0 });
+        // An attempt that was skipped while offline says nothing about the server.
+        onStateChange({ hasRefreshFailed: failureCount > 0 });
 
         const results = await Promise.allSettled([
             refreshEntry('profile', () => api.callApi('getProfile', {})),
@@ -66,7 +67,7 @@ export function createRefresher({ api, cache, canSend, onStateChange }: Refreshe
             retryTime.setState(Date.now() + calculateRetryDelayMs(failureCount, failure.reason));
         }
 
-        onStateChange({ isRefreshing: false, hasRefreshFailed: failureCount > 0 });
+        onStateChange({ hasRefreshFailed: failureCount > 0 });
     }
 
     return { refreshCache: coalesceCalls(refreshCache), retryTime };
