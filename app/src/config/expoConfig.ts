@@ -54,7 +54,7 @@ function createPlugins(imageDirectory: string, allowsHttp: boolean): ExpoConfig[
                 image: `${imageDirectory}/splash-icon.png`,
                 imageWidth: 160,
                 backgroundColor: '#FFFFFF',
-                dark: { backgroundColor: '#11131A' },
+                dark: { image: `${imageDirectory}/splash-icon-dark.png`, backgroundColor: '#11131A' },
             },
         ],
         'expo-web-browser',
