@@ -103,7 +103,7 @@ export async function openMemberSync(options: MemberSyncOptions): Promise<Member
         },
         async enqueue(routeName, input, recipient) {
             const id = services.cryptography.createUuid();
-            const deletedRecord = findDeletedRecord(stores.view.getState(), routeName, input as UrlInput);
+            const deletedRecord = findDeletedRecord(stores.view.getState(), routeName, input);
 
             await outbox.addItem({ id, routeName, input, recipient, ...deletedRecord });
             void sender.sendDueItems();
