@@ -1,12 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderNearbyTab, submitRequestForm } from '../support/nearbyTab.ts';
-import { pressButton } from '../support/screenActions.ts';
+import { enterText, pressButton } from '../support/screenActions.ts';
 
 const CODE = '7KQ4M2XD01AB';
 
 async function submitCode(text) {
+    await pressButton('Scan a code');
     await pressButton('Enter a code');
-    await fireEvent.changeText(await screen.findByLabelText('Invite code'), text);
+    await enterText('Invite code', text);
     await pressButton('Continue');
 }
 

@@ -61,6 +61,7 @@ export function InvitesContainer({ onOpenInvite }: { onOpenInvite: (code: string
                 }
                 empty={
                     <OutcomeView
+                        compact
                         illustration="empty"
                         title={t('list.emptyTitle')}
                         message={t('list.emptyMessage', { days: LINK_INVITE_LIFETIME_DAYS })}

@@ -20,6 +20,7 @@ interface PingLoopDependencies {
 
 /** Sends the position every 30 s until the returned function is called. */
 export function startPingLoop({ store, location, callApi }: PingLoopDependencies): Unsubscribe {
+    const { visibleUntil } = store.getState();
     let isStopped = false;
     let timer: ReturnType<typeof setTimeout>;
 
@@ -27,9 +28,9 @@ export function startPingLoop({ store, location, callApi }: PingLoopDependencies
         timer = setTimeout(() => void runPing(), Math.max(0, delayMs));
     }
 
-    // A response that arrives after the stop can belong to an earlier visibility period.
+    // A late response must not change the state of a later visibility period.
     function updateState(changes: Partial<NearbyState>): void {
-        if (!isStopped) {
+        if (store.getState().visibleUntil === visibleUntil) {
             store.setState(changes);
         }
     }

@@ -1,5 +1,5 @@
 import { ApiError, NetworkError } from '../../../src/api/errors.ts';
-import { createNearbyStore } from '../../../src/store/nearbyStore.ts';
+import { createNearbyStore, HIDDEN_STATE } from '../../../src/store/nearbyStore.ts';
 import { startPingLoop } from '../../../src/sync/nearby/pingLoop.ts';
 
 const POSITION = { lat: 59.3326, lng: 18.0649 };
@@ -50,6 +50,16 @@ test('does not send a fix that arrives after the stop', async () => {
     await jest.runAllTimersAsync();
 
     expect(dependencies.callApi).not.toHaveBeenCalled();
+});
+
+test('ignores a response that arrives after the visibility period has ended', async () => {
+    const dependencies = createDependencies();
+    dependencies.callApi.mockImplementation(async () => dependencies.store.setState(HIDDEN_STATE));
+
+    startPingLoop(dependencies);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(dependencies.store.getState()).toEqual(HIDDEN_STATE);
 });
 
 test('tries again 5 s after getting no fix', async () => {
