@@ -38,7 +38,11 @@ export function createContactSync({ services, enqueue }: Omit<SyncDependencies, 
 
     const requestRun = coalesceCalls(async () => {
         try {
+            const isFirstRun = store.getState().permission === null;
+
             await loadState(dependencies);
+            // Without links, only a scan finds what an earlier installation has written.
+            isScanRequired ||= isFirstRun && store.getState().links.size === 0;
 
             if (source) {
                 const request = { ...source, choices, isScanRequired };

@@ -18,26 +18,39 @@ export function createContact({ addressBook, country }: ReconciliationInput, tar
 
 /** Makes the owned entries and the notice of a contact equal what the targets of its markers expect. */
 export async function updateContact(input: ReconciliationInput, snapshot: DeviceContact): Promise<void> {
-    const { addressBook } = input;
-
-    if (!hasEntryWrites(planContactWrites(input, snapshot)) && !isNoticeOutdated(input, snapshot)) {
-        return;
-    }
-
-    // The user or account sync may have changed the contact since `snapshot` was read.
-    const contact = await addressBook.getContact(snapshot.id);
-
-    if (!contact) {
-        throw new Error(`contactId=${snapshot.id} disappeared during reconciliation`);
-    }
-
-    await applyEntryWrites(input, contact.id, planContactWrites(input, contact));
+    const contact = hasEntryWrites(planContactWrites(input, snapshot))
+        ? await updateEntries(input, snapshot.id)
+        : snapshot;
 
     if (isNoticeOutdated(input, contact)) {
         const hasEnded = getTargets(input, contact).every((target) => target.state !== 'active');
 
-        await updateEndedNotice(addressBook, contact, hasEnded);
+        await updateEndedNotice(input.addressBook, contact, hasEnded);
     }
+}
+
+/** Plans from a new read, because the user or account sync may have changed the contact since the scan. */
+async function updateEntries(input: ReconciliationInput, contactId: string): Promise<DeviceContact> {
+    await applyEntryWrites(input, contactId, planContactWrites(input, await readContact(input, contactId)));
+
+    // Android reports success for a write to an entry whose ID has just changed.
+    const contact = await readContact(input, contactId);
+
+    if (hasEntryWrites(planContactWrites(input, contact))) {
+        throw new Error(`A write to contactId=${contactId} had no effect`);
+    }
+
+    return contact;
+}
+
+async function readContact({ addressBook }: ReconciliationInput, contactId: string): Promise<DeviceContact> {
+    const contact = await addressBook.getContact(contactId);
+
+    if (!contact) {
+        throw new Error(`contactId=${contactId} was deleted or merged during the run`);
+    }
+
+    return contact;
 }
 
 function getTargets({ targets }: ReconciliationInput, contact: DeviceContact): SyncTarget[] {

@@ -49,7 +49,10 @@ export async function runSync({ services, enqueue, store }: SyncDependencies, re
     // An incomplete run may have changed any contact without storing its link.
     const isRecovery = await readFlag(keyValueStorage, 'isRunIncomplete');
     const outdatedKeys = new Set(isRecovery ? listContactKeys(targets, links) : listOutdatedKeys(targets, links));
-    const isScanRequired = isRecovery || request.isScanRequired;
+    const hasHiddenContact = [...links.values()].some((link) => link.status === 'inaccessible');
+    // A phone with sync off must not keep removing what another phone writes to the same contacts account.
+    const isIdle = !isEnabled && outdatedKeys.size === 0 && !hasHiddenContact;
+    const isScanRequired = isRecovery || (request.isScanRequired && !isIdle);
 
     if (!isScanRequired && outdatedKeys.size === 0) {
         return;
