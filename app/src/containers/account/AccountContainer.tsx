@@ -9,6 +9,7 @@ import { canAccessContacts } from '../../services/contacts/addressBook.ts';
 import { useServices } from '../../services/servicesContext.ts';
 import { useContactSyncState } from '../contacts/useContactSyncState.ts';
 import { ExportDataRow } from './ExportDataRow.tsx';
+import { NotificationsRow } from './NotificationsRow.tsx';
 import { SignOutRow } from './SignOutRow.tsx';
 
 interface AccountContainerProps {
@@ -43,6 +44,7 @@ export function AccountContainer({
                 subtitle={isEnabled && canAccessContacts(permission) ? t('on') : t('off')}
                 onPress={onOpenContactSync}
             />
+            <NotificationsRow />
             <SectionHeader title={t('sections.privacy')} />
             <SettingsRow icon="block" title={t('blocked.title')} onPress={onOpenBlockedMembers} />
             <ExportDataRow />

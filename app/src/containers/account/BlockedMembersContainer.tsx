@@ -29,7 +29,7 @@ export function BlockedMembersContainer(): ReactElement {
             renderItem={({ item }) => <BlockedMemberRow block={item} onUnblocked={reload} />}
             empty={
                 <OutcomeView
-                    illustration="empty"
+                    illustration="success"
                     title={t('blocked.empty.title')}
                     message={t('blocked.empty.message')}
                 />

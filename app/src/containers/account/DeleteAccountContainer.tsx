@@ -1,3 +1,4 @@
+import { SUBJECT_RETENTION_MONTHS } from '@ambocard/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/atoms/AppText.tsx';
@@ -50,7 +51,10 @@ export function DeleteAccountContainer(): ReactElement {
                     { icon: 'userRemove', text: t('deletion.effects.relations') },
                     { icon: 'contacts', text: t('deletion.effects.contacts') },
                     { icon: 'star', text: t('deletion.effects.ratingsGiven') },
-                    { icon: 'history', text: t('deletion.effects.retention') },
+                    {
+                        icon: 'history',
+                        text: t('deletion.effects.retention', { monthCount: SUBJECT_RETENTION_MONTHS }),
+                    },
                 ]}
             />
             <ExportDataRow />

@@ -27,10 +27,10 @@ export function DevicesContainer(): ReactElement {
 
     return (
         <ScreenFrame onRefresh={reload}>
+            <InfoBox>{data.sessions.length > 1 ? t('devices.explanation') : t('devices.noOthers')}</InfoBox>
             {[...data.sessions].sort(compareSessions).map((session) => (
                 <DeviceCard key={session.id} session={session} onSignedOut={reload} />
             ))}
-            <InfoBox>{data.sessions.length > 1 ? t('devices.explanation') : t('devices.noOthers')}</InfoBox>
         </ScreenFrame>
     );
 }

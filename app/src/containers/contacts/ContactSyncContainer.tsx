@@ -24,11 +24,7 @@ export function ContactSyncContainer({ onOpenContactLinks }: { onOpenContactLink
     useEffect(() => void contactSync.scanContacts(), [contactSync]);
 
     if (permission === null) {
-        return (
-            <ScreenFrame>
-                <LoadingView />
-            </ScreenFrame>
-        );
+        return <ScreenFrame>{hasFailed ? <ContactSyncFailureBanner /> : <LoadingView />}</ScreenFrame>;
     }
 
     return (
