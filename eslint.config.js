@@ -54,7 +54,7 @@ export default defineConfig(
     restrictImports(['app/src/sync/**', 'app/src/api/**'], [SERVER_IMPORTS, REACT_IMPORTS]),
     restrictImports(['app/src/containers/**'], [SERVER_IMPORTS, NAVIGATION_IMPORTS]),
     {
-        files: ['**/test/**', 'e2e/**', '**/*.{js,cjs,mjs}', 'vitest.config.ts'],
+        files: ['**/test/**', 'e2e/**', 'bench/postgraphile/**', '**/*.{js,cjs,mjs}', 'vitest.config.ts'],
         extends: [typescript.configs.disableTypeChecked],
         languageOptions: { globals: { ...globals.node, ...globals.jest } },
         rules: { '@typescript-eslint/explicit-function-return-type': 'off', 'react/prop-types': 'off' },
