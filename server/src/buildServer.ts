@@ -41,7 +41,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
     const server = await createHttpServer(dependencies.http);
     server.decorate('database', database);
     server.decorate('callLimiter', callLimiter);
-    await addSecurityHeaders(server);
+    addSecurityHeaders(server);
     drainConnectionsOnClose(server);
 
     await addIdentityRoutes(server, publicUrl, dependencies.identity);
