@@ -25,7 +25,7 @@ export function TrustSummaryCard({
             <Row gap="md">
                 <Avatar name={firstName} size={56} />
                 <Column grow>
-                    <Row gap="xs">
+                    <Row gap="xs" wrap>
                         <AppText role="heading" variant="title">
                             {formatFirstName(summary)}
                         </AppText>
