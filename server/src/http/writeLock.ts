@@ -1,0 +1,19 @@
+import { sql } from 'kysely';
+import type { SessionTransaction } from '../database/transaction.ts';
+import { ApiError } from './apiError.ts';
+
+/**
+ * Makes one member's writes run one at a time. A write stores rows that reference its member or session, so it would
+ * otherwise deadlock with, or violate a foreign key after, an account deletion or sign-out on another device. The lock
+ * is advisory, because member rows must be locked in ID order.
+ */
+export async function acquireWriteLock({ db, memberId, sessionId }: SessionTransaction): Promise<void> {
+    await sql`select pg_advisory_xact_lock(hashtextextended(${memberId}, 0))`.execute(db);
+
+    // A statement of its own, so that it sees what the previous holder of the lock committed.
+    const session = await db.selectFrom('session').select('id').where('id', '=', sessionId).executeTakeFirst();
+
+    if (!session) {
+        throw new ApiError('unauthenticated', `sessionId=${sessionId} ended while the write waited for its lock`);
+    }
+}
