@@ -72,9 +72,10 @@ export async function deleteCard({ db }: MemberTransaction, cardId: string): Pro
 
 /** Must follow every change to a card's fields: the digest is what changes the versions of the card's relations. */
 export async function refreshCardDigests({ db }: MemberTransaction, cardIds: string[]): Promise<void> {
+    // sort_index is never reused. A deleted field's ID can be, and the new field then starts at version 1 again.
     await sql`
         update card set (content_digest, includes_age) = (
-            select coalesce(md5(string_agg(field.id || ':' || field.version, ',' order by field.id)), ''),
+            select coalesce(md5(string_agg(field.sort_index || ':' || field.version, ',' order by field.id)), ''),
                 coalesce(bool_or(field.category = 'age'), false)
             from card_field
             join profile_field field on field.id = card_field.field_id

@@ -35,6 +35,19 @@ describe("a relation's version", () => {
         expect(await changesRecipientVersion(pair, applyChange)).toBe(true);
     });
 
+    test('changes when a shared field is deleted and created again with the same ID', async () => {
+        const pair = await api.createActiveRelation({ requesterCard: { categories: ['phone', 'custom'] } });
+        const [, field] = pair.requesterCard.fields;
+
+        async function recreateField({ requester, requesterCard }) {
+            await requester.call('deleteField', { params: field });
+            await requester.editField(field, { value: 'Locker 7', baseVersion: undefined });
+            await requester.editCard(requesterCard);
+        }
+
+        expect(await changesRecipientVersion(pair, recreateField)).toBe(true);
+    });
+
     test.each([
         [
             'an edit to an unshared field',
