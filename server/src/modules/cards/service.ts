@@ -4,7 +4,7 @@ import { ApiError, assertBelowLimit } from '../../http/apiError.ts';
 import { lockOwnMember } from '../members/service.ts';
 import { enqueueCardNotification, enqueueChangeNotification } from '../notifications/enqueue.ts';
 import { applyCardEdits } from '../relations/cardChangeService.ts';
-import { lockOpenRelations } from '../relations/queries.ts';
+import { lockOpenRelations } from '../relations/service.ts';
 import { getOwnCard, hasExactFields } from './cardSelection.ts';
 import { deleteCard, insertCard, listOwnCards, replaceCardFields, updateCard, type OwnCard } from './queries.ts';
 

@@ -15,8 +15,8 @@ import { getSelectedCard } from '../cards/cardSelection.ts';
 import type { OwnCard } from '../cards/queries.ts';
 import { lockOwnMember } from '../members/service.ts';
 import { enqueueChangeNotification } from '../notifications/enqueue.ts';
-import { lockOpenRelations, updateRelation, type RelationSide, type RelationUpdate } from './queries.ts';
-import { closeRelations, listCounterpartIds, lockRelation } from './service.ts';
+import { updateRelation, type RelationSide, type RelationUpdate } from './queries.ts';
+import { closeRelations, listCounterpartIds, lockOpenRelations, lockRelation } from './service.ts';
 
 async function endConfirmedRelations(
     transaction: MemberTransaction,

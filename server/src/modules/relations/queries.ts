@@ -1,4 +1,4 @@
-import { isOpenStatus, OPEN_STATUSES, type RouteBody } from '@ambocard/core';
+import { OPEN_STATUSES, type RouteBody } from '@ambocard/core';
 import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import { anyOf, NOW } from '../../database/expressions.ts';
 import type { RelationRole, RelationTable } from '../../database/tables/relationTables.ts';
@@ -61,19 +61,19 @@ export async function lockRelations(transaction: MemberTransaction, relationIds:
     return listRelationSides(transaction, relationIds);
 }
 
-/** Locks all of the caller's open relations, or those that use one of `cardIds`. Lock the member first. */
-export async function lockOpenRelations(transaction: MemberTransaction, cardIds?: string[]): Promise<RelationSide[]> {
-    const query = transaction.db
+/** Returns the caller's relations that are stored as open, overdue ones included, or those with one of `cardIds`. */
+export async function listStoredOpenRelationIds(
+    { db, memberId }: MemberTransaction,
+    cardIds?: string[]
+): Promise<string[]> {
+    const query = db
         .selectFrom('relationSide')
         .select('id')
-        .where('memberId', '=', transaction.memberId)
-        .where('status', '=', anyOf(OPEN_STATUSES));
-    const candidates = await (cardIds ? query.where('ownCardId', '=', anyOf(cardIds)) : query).execute();
-    const relationIds = candidates.map((candidate) => candidate.id);
-    const relations = await lockRelations(transaction, relationIds);
+        .where('memberId', '=', memberId)
+        .where('storedStatus', '=', anyOf(OPEN_STATUSES));
+    const relations = await (cardIds ? query.where('ownCardId', '=', anyOf(cardIds)) : query).execute();
 
-    // A counterpart can close a relation between the two statements.
-    return relations.filter((relation) => isOpenStatus(relation.status));
+    return relations.map((relation) => relation.id);
 }
 
 /** Returns false when the ID is taken. */

@@ -5,8 +5,9 @@ import { findMember } from '../members/queries.ts';
 import { enqueueChangeNotification } from '../notifications/enqueue.ts';
 import {
     listRelationSides,
-    lockOpenRelations,
+    listStoredOpenRelationIds,
     lockRelations,
+    markOverdueRelationsExpired,
     markRelationsClosed,
     upsertRelationSettings,
     type RelationSide,
@@ -48,6 +49,21 @@ export async function getCounterpartSubjectId(transaction: MemberTransaction, re
 
 export function listCounterpartIds(relations: RelationSide[]): string[] {
     return relations.flatMap((relation) => relation.counterpartId ?? []);
+}
+
+/** Locks all of the caller's open relations, or those that use one of `cardIds`. Lock the member first. */
+export async function lockOpenRelations(transaction: MemberTransaction, cardIds?: string[]): Promise<RelationSide[]> {
+    const relationIds = await listStoredOpenRelationIds(transaction, cardIds);
+    const relations = await lockRelations(transaction, relationIds);
+    const overdueRelations = relations.filter((relation) => relation.status === 'expired');
+
+    // The caller treats these as closed. A transaction that began before the deadline must not accept or extend one.
+    if (overdueRelations.length > 0) {
+        await markOverdueRelationsExpired(transaction, relationIds);
+        await enqueueChangeNotification(transaction, listCounterpartIds(overdueRelations));
+    }
+
+    return relations.filter((relation) => isOpenStatus(relation.status));
 }
 
 /** Closes those of the locked `relations` that are still open. A terminal status never changes. */
