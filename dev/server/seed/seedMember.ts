@@ -60,10 +60,8 @@ function selectFieldIds(fields: Field[], categories: FieldCategory[]): string[] 
     return fields.filter((field) => categories.includes(field.category)).map((field) => field.id);
 }
 
-/** Creates the account and its fields through the API, and fills each card with the fields of its categories. */
-export async function createSeedMember(server: FastifyInstance, person: SeedPerson): Promise<SeedMember> {
-    const call = await signInPerson(server, person);
-
+/** Creates the person's fields through the API, and fills each card with the fields of its categories. */
+export async function fillAccount(call: ApiCaller, person: SeedPerson): Promise<SeedMember> {
     for (const field of person.fields) {
         await call('putField', { params: { id: randomUUID() }, body: field });
     }
@@ -82,4 +80,8 @@ export async function createSeedMember(server: FastifyInstance, person: SeedPers
     }
 
     return { call, cards };
+}
+
+export async function createSeedMember(server: FastifyInstance, person: SeedPerson): Promise<SeedMember> {
+    return fillAccount(await signInPerson(server, person), person);
 }
