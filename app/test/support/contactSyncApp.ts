@@ -23,10 +23,12 @@ export function waitForContactValues({ services }, expectedValues: string[][]) {
 }
 
 /** Makes `change` while the app is in the background, as the user does in the Contacts app or the system settings. */
-export function changeOutsideApp({ services }, change: (addressBook, contactId: string) => void) {
+export function changeOutsideApp({ services, runtime }, change: (addressBook, contactId: string) => void) {
     return act(async () => {
         services.appState.setForeground(false);
         change(services.addressBook, services.addressBook.getContacts()[0]?.id);
         services.appState.setForeground(true);
+        // The return to the foreground has started a refresh, which must end inside act.
+        await runtime.refresh();
     });
 }

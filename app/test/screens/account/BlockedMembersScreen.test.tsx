@@ -25,21 +25,24 @@ test('names a blocked member who has deleted their account', async () => {
 });
 
 test('deletes the block after a confirmation', async () => {
-    const { stub } = await openBlockedMembers();
+    const { stub, refresh } = await openBlockedMembers();
     await pressButton('Unblock Erik Berg');
 
     await pressButton('Unblock');
-
     await screen.findByText('Erik Berg was unblocked');
+    await refresh();
+
     expect(stub.getRequests('deleteBlock')).toMatchObject([{ params: { id: block.id } }]);
 });
 
 test('shows the empty state after the last unblock', async () => {
-    const { stub } = await openBlockedMembers();
+    const { stub, refresh } = await openBlockedMembers();
     await pressButton('Unblock Erik Berg');
     stub.setResponse('listBlocks', { blocks: [] });
 
     await pressButton('Unblock');
+    await screen.findByText('Erik Berg was unblocked');
+    await refresh();
 
     expect(await screen.findByText('No one is blocked')).toBeOnTheScreen();
 });
