@@ -6,6 +6,7 @@ import {
     type RouteResponse,
     type UrlInput,
 } from '@ambocard/core';
+import { updateClockOffset } from '../runtime/serverClock.ts';
 import type { Services } from '../services/services.ts';
 import { ApiError, NetworkError } from './errors.ts';
 import { EVENT_STREAM_CONTENT_TYPE, readEventStream, type EventStreamListener } from './eventStream.ts';
@@ -35,7 +36,7 @@ export interface ApiClient {
 
 interface Authentication {
     token: string;
-    onUnauthenticated: () => void;
+    onUnauthenticated?: () => void;
 }
 
 interface RequestOptions {
@@ -46,7 +47,7 @@ interface RequestOptions {
 }
 
 export function createApiClient(
-    { config, fetch }: Pick<Services, 'config' | 'fetch'>,
+    { config, fetch, keyValueStorage }: Pick<Services, 'config' | 'fetch' | 'keyValueStorage'>,
     authentication?: Authentication
 ): ApiClient {
     async function sendRequest<Result>(
@@ -54,6 +55,7 @@ export function createApiClient(
         { input = {}, headers, timeoutMs = REQUEST_TIMEOUT_MS, controller = new AbortController() }: RequestOptions,
         readResponse: (response: Response, restartTimeout: () => void) => Promise<Result>
     ): Promise<Result> {
+        const requestTime = Date.now();
         let timer: ReturnType<typeof setTimeout> | undefined;
 
         function restartTimeout(): void {
@@ -73,15 +75,22 @@ export function createApiClient(
                 body: JSON.stringify(input.body),
                 signal: controller.signal,
             });
+            const result = await readResponse(response, restartTimeout);
+            const dateHeader = response.headers.get('date');
 
-            return await readResponse(response, restartTimeout);
+            // Only a validated response counts, because a captive portal's clock can be wrong too.
+            if (dateHeader !== null) {
+                updateClockOffset(keyValueStorage, dateHeader, requestTime);
+            }
+
+            return result;
         } catch (error) {
             if (!(error instanceof ApiError)) {
                 throw new NetworkError(`routeName=${routeName} got no valid response`, { cause: error });
             }
 
             if (error.problem.status === 401) {
-                authentication?.onUnauthenticated();
+                authentication?.onUnauthenticated?.();
             }
 
             throw error;

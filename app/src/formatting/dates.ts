@@ -6,6 +6,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { sv } from 'date-fns/locale/sv';
 import { parseISO } from 'date-fns/parseISO';
 import { getLanguage, i18n } from '../locales/i18n.ts';
+import { getServerDate } from '../runtime/serverClock.ts';
 
 const DATE_LOCALES = { en: enGB, sv };
 
@@ -28,7 +29,7 @@ export function formatBirthDate(birthDate: string): string {
     return formatLocalized(parseISO(birthDate), 'd MMMM yyyy');
 }
 
-export function formatTimeAgo(timestamp: Timestamp, now = new Date()): string {
+export function formatTimeAgo(timestamp: Timestamp, now = getServerDate()): string {
     const minuteCount = differenceInMinutes(now, timestamp);
     const hourCount = differenceInHours(now, timestamp);
 
@@ -43,7 +44,7 @@ export function formatTimeAgo(timestamp: Timestamp, now = new Date()): string {
     return hourCount < 24 ? i18n.t('time.hoursAgo', { count: hourCount }) : formatDate(timestamp);
 }
 
-export function formatTimeLeft(deadline: Timestamp, now = new Date()): string {
+export function formatTimeLeft(deadline: Timestamp, now = getServerDate()): string {
     const minuteCount = Math.max(0, differenceInMinutes(deadline, now, { roundingMethod: 'ceil' }));
     const hourCount = Math.round(minuteCount / 60);
 

@@ -5,6 +5,7 @@ import { purgeMemberStorage } from '../sync/memberStorage.ts';
 import { openMemberSync, type Credentials, type MemberSync } from '../sync/memberSync.ts';
 import { createCredentialStorage } from './credentialStorage.ts';
 import { createLogger } from './logger.ts';
+import { loadClockOffset } from './serverClock.ts';
 
 const log = createLogger('session');
 
@@ -66,6 +67,7 @@ export function createSessionManager({ services, stores, clearContacts }: Sessio
     }
 
     async function openStoredSession(): Promise<void> {
+        await loadClockOffset(services.keyValueStorage);
         const memberId = await credentialStorage.readMemberId();
 
         if (memberId === null) {

@@ -4,7 +4,7 @@ import type { Unsubscribe } from '../services/unsubscribe.ts';
 /** setTimeout fires at once for a delay that does not fit a signed 32-bit integer. */
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 
-/** When a task is next due, in epoch milliseconds. Null when it is not due at any time. */
+/** When a task is next due, in epoch milliseconds on the phone's clock. Null when it is not due at any time. */
 export type DueTimeStore = StoreApi<number | null>;
 
 export function createDueTimeStore(): DueTimeStore {

@@ -1,5 +1,6 @@
 import type { RouteResponse, UrlInput } from '@ambocard/core';
 import { createApiClient, type ApiClient, type CallApi } from '../api/apiClient.ts';
+import { getServerTime, toPhoneTime } from '../runtime/serverClock.ts';
 import type { Services } from '../services/services.ts';
 import type { Unsubscribe } from '../services/unsubscribe.ts';
 import type { Stores } from '../store/stores.ts';
@@ -20,6 +21,7 @@ export type Credentials = RouteResponse<'createSession'>;
 /** One session's token, cache and outbox. They are created and closed together, so members never mix. */
 export interface MemberSync {
     memberId: string;
+    token: string;
     api: ApiClient;
     /** Calls the API at once, and caches a record that the call returns. */
     callApi: CallApi;
@@ -74,11 +76,12 @@ export async function openMemberSync(options: MemberSyncOptions): Promise<Member
 
     function updateView(): void {
         if (isOpen) {
-            const now = Date.now();
+            const now = getServerTime();
             const view = buildView({ cache: cache.getState(), outbox: outbox.getState(), now }, stores.view.getState());
+            const expiry = findNextExpiry(view, now);
 
             stores.view.setState(view);
-            nextExpiry.setState(findNextExpiry(view, now));
+            nextExpiry.setState(expiry === null ? null : toPhoneTime(expiry));
         }
     }
 
@@ -89,6 +92,7 @@ export async function openMemberSync(options: MemberSyncOptions): Promise<Member
 
     return {
         memberId: credentials.memberId,
+        token: credentials.token,
         api,
         async callApi(routeName, input, idempotencyKey) {
             const result = await api.callApi(routeName, input, idempotencyKey);

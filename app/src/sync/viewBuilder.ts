@@ -13,7 +13,7 @@ import { applyRelationWrites, listAffectedRelations } from './writes/relationWri
 interface ViewSources {
     cache: CacheState;
     outbox: OutboxState;
-    /** Epoch milliseconds. */
+    /** Epoch milliseconds on the server's clock. */
     now: number;
 }
 
