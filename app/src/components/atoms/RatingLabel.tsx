@@ -6,12 +6,7 @@ import { AppText } from './AppText.tsx';
 import { Icon } from './Icon.tsx';
 import { Row } from './Row.tsx';
 
-interface RatingLabelProps {
-    ratingSummary: Pick<RatingSummary, 'average' | 'ratingCount'>;
-    showCount?: boolean;
-}
-
-export function RatingLabel({ ratingSummary, showCount }: RatingLabelProps): ReactElement {
+export function RatingLabel({ ratingSummary }: { ratingSummary: RatingSummary }): ReactElement {
     const { t } = useTranslation();
 
     if (ratingSummary.average === null) {
@@ -28,12 +23,8 @@ export function RatingLabel({ ratingSummary, showCount }: RatingLabelProps): Rea
     return (
         <Row gap="xs">
             <Icon name="starFilled" color="star" size={14} />
-            <AppText
-                variant="bodySmall"
-                color={showCount ? 'onSurfaceVariant' : 'onSurface'}
-                aria-label={t('rating.summary', { average, count })}
-            >
-                {showCount ? `${average} (${count})` : average}
+            <AppText variant="bodySmall" color="onSurfaceVariant" aria-label={t('rating.summary', { average, count })}>
+                {`${average} (${count})`}
             </AppText>
         </Row>
     );

@@ -31,7 +31,7 @@ export function CounterpartHeader({ counterpart, subtitle, isPendingSync }: Coun
                 <AppText variant="bodySmall" color="onSurfaceVariant">
                     {counterpart.isDeleted ? subtitle : `${subtitle} ·`}
                 </AppText>
-                {!counterpart.isDeleted && <RatingLabel ratingSummary={counterpart.ratingSummary} showCount />}
+                {!counterpart.isDeleted && <RatingLabel ratingSummary={counterpart.ratingSummary} />}
                 {isPendingSync && <PendingSyncTag />}
             </Row>
         </Column>

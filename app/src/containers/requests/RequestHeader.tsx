@@ -42,7 +42,7 @@ export function RequestHeader({ title, counterpart, isPendingSync }: RequestHead
                             <AppText variant="bodySmall" color="onSurfaceVariant">
                                 {` ${formatAgeBand(counterpart.ageBand)} ·`}
                             </AppText>
-                            <RatingLabel ratingSummary={counterpart.ratingSummary} showCount />
+                            <RatingLabel ratingSummary={counterpart.ratingSummary} />
                         </>
                     )}
                     {isPendingSync && <PendingSyncTag />}
