@@ -5,14 +5,13 @@ import { createStores, type Stores } from '../store/stores.ts';
 import { createContactSync } from '../sync/contacts/contactSync.ts';
 import type { MemberSync } from '../sync/memberSync.ts';
 import type { Enqueue } from '../sync/outbox/outboxItem.ts';
-import { createLogger } from './logger.ts';
 import { createPushRegistration, type PushRegistration } from './pushRegistration.ts';
 import { createSessionManager, type SessionManager } from './sessionManager.ts';
-
-const log = createLogger('runtime');
+import { createTokenRevocation, type TokenRevocation } from './tokenRevocation.ts';
 
 /** The app's state and actions, without React. */
-export interface Runtime extends PushRegistration, Pick<SessionManager, 'signIn'> {
+export interface Runtime
+    extends PushRegistration, Pick<SessionManager, 'signIn'>, Pick<TokenRevocation, 'retryRevocations'> {
     stores: Stores;
     sessionManager: SessionManager;
     contactSync: ReturnType<typeof createContactSync>;
@@ -39,6 +38,7 @@ function createRuntime(services: Services): Runtime {
     const contactSync = createContactSync({ services, enqueue });
     const sessionManager = createSessionManager({ services, stores, clearContacts: contactSync.clear });
     const { getMemberSync, endSession, signIn } = sessionManager;
+    const { revokeToken, retryRevocations } = createTokenRevocation(services);
 
     function requireMemberSync(): MemberSync {
         const memberSync = getMemberSync();
@@ -59,12 +59,6 @@ function createRuntime(services: Services): Runtime {
         }
     }
 
-    async function deleteServerSession(): Promise<void> {
-        await getMemberSync()
-            ?.api.callApi('deleteSession', { params: { id: 'current' } })
-            .catch((error: unknown) => log('The session was not deleted on the server: %s', String(error)));
-    }
-
     return {
         ...createPushRegistration(services.push, getMemberSync),
         stores,
@@ -73,12 +67,15 @@ function createRuntime(services: Services): Runtime {
         enqueue,
         reconcileContacts,
         signIn,
+        retryRevocations,
         callApi: (routeName, input, idempotencyKey) =>
             (getMemberSync() ?? publicApi).callApi(routeName, input, idempotencyKey),
         discardItem: async (itemId) => requireMemberSync().discardItem(itemId),
         refresh: async () => getMemberSync()?.syncNow(),
         async signOut() {
-            await Promise.all([deleteServerSession(), endSession('signedOut')]);
+            const token = getMemberSync()?.token;
+
+            await Promise.all([token && revokeToken(token), endSession('signedOut')]);
         },
         clearDeletedAccount: () => endSession('signedOut'),
         showError(error) {

@@ -33,7 +33,6 @@ function runWhile(isActive: () => boolean, sources: Observable[], startWork: () 
 function startMemberTriggers(services: Services, memberSync: MemberSync): Unsubscribe[] {
     const { appState, connectivity, push } = services;
     const { stores, reconcileContacts, registerPushToken } = getRuntime(services);
-    const refreshCache = (): void => void memberSync.refreshCache();
 
     function syncWithServer(): void {
         void memberSync.syncNow();
@@ -47,11 +46,11 @@ function startMemberTriggers(services: Services, memberSync: MemberSync): Unsubs
         ...memberSync.startTimers(),
         appState.subscribe((isForeground) => isForeground && syncWithServer()),
         connectivity.subscribe((isOnline) => isOnline && syncWithServer()),
-        push.subscribeToMessages(refreshCache),
+        push.subscribeToMessages(() => void memberSync.refreshCache()),
         runWhile(
             () => appState.isForeground() && connectivity.isOnline(),
             [appState, connectivity],
-            () => [subscribeToLiveUpdates(memberSync.api, refreshCache)]
+            () => [subscribeToLiveUpdates(memberSync.api, (scope) => void memberSync.refreshCache(scope))]
         ),
         stores.view.subscribe((view, previous) => {
             if (view.relations !== previous.relations || view.hasLoadedRelations !== previous.hasLoadedRelations) {
@@ -63,7 +62,7 @@ function startMemberTriggers(services: Services, memberSync: MemberSync): Unsubs
 
 /** Restores the session, and keeps the signed-in member's data and contacts current until it is stopped. */
 export function startSyncTriggers(services: Services): Unsubscribe {
-    const { stores, sessionManager } = getRuntime(services);
+    const { stores, sessionManager, retryRevocations } = getRuntime(services);
 
     function startTriggers(): Unsubscribe[] {
         const memberSync = sessionManager.getMemberSync();
@@ -78,10 +77,13 @@ export function startSyncTriggers(services: Services): Unsubscribe {
     }
 
     void sessionManager.restoreSession();
+    void retryRevocations();
 
     return combineSubscriptions([
         runWhile(() => stores.session.getState().status === 'signedIn', [stores.session], startTriggers),
         services.appState.subscribe(retryUnavailableSession),
         services.connectivity.subscribe(retryUnavailableSession),
+        services.appState.subscribe((isForeground) => isForeground && void retryRevocations()),
+        services.connectivity.subscribe((isOnline) => isOnline && void retryRevocations()),
     ]);
 }

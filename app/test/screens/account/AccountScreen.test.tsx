@@ -73,6 +73,19 @@ describe('Sign out', () => {
         expect(stub.getRequests('deleteSession')).toEqual([]);
     });
 
+    test('reaches the server when the connection returns', async () => {
+        const app = await renderApp();
+        await app.setOnline(false);
+        await openAccount('Sign out');
+        await pressButton('Sign out');
+        await screen.findByText('Verification needs a connection');
+
+        await app.setOnline(true);
+        await findWelcomeButton();
+
+        await waitFor(() => expect(app.stub.getRequests('deleteSession')).toHaveLength(1));
+    });
+
     test('warns about an unsent change', async () => {
         const app = await renderApp();
         await app.setOnline(false);
