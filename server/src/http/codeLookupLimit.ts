@@ -1,6 +1,7 @@
 import { LIMITS, type ApiErrorCode } from '@ambocard/core';
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
+import { acquireAdvisoryLock } from '../database/advisoryLock.ts';
 import type { Transaction } from '../database/transaction.ts';
 import { ApiError, createRateLimitError } from './apiError.ts';
 
@@ -35,6 +36,8 @@ export async function runCodeLookup<Result>(
 ): Promise<Result | ApiError> {
     const { db } = transaction;
 
+    // Concurrent lookups would otherwise all pass the check before any of them is counted.
+    await acquireAdvisoryLock(transaction, clientKey);
     await assertLookupAllowed(transaction, clientKey);
     await sql`savepoint code_lookup`.execute(db);
 

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { acquireAdvisoryLock } from '../database/advisoryLock.ts';
 import type { SessionTransaction } from '../database/transaction.ts';
 import { ApiError } from './apiError.ts';
 
@@ -7,8 +7,10 @@ import { ApiError } from './apiError.ts';
  * otherwise deadlock with, or violate a foreign key after, an account deletion or sign-out on another device. The lock
  * is advisory, because member rows must be locked in ID order.
  */
-export async function acquireWriteLock({ db, memberId, sessionId }: SessionTransaction): Promise<void> {
-    await sql`select pg_advisory_xact_lock(hashtextextended(${memberId}, 0))`.execute(db);
+export async function acquireWriteLock(transaction: SessionTransaction): Promise<void> {
+    const { db, memberId, sessionId } = transaction;
+
+    await acquireAdvisoryLock(transaction, memberId);
 
     // A statement of its own, so that it sees what the previous holder of the lock committed.
     const session = await db.selectFrom('session').select('id').where('id', '=', sessionId).executeTakeFirst();

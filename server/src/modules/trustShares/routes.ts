@@ -1,6 +1,6 @@
 import { getRoute } from '@ambocard/core';
 import type { FastifyInstance } from 'fastify';
-import { runPublicRequest } from '../../http/requestTransaction.ts';
+import { runMemberRequest, runPublicRequest } from '../../http/requestTransaction.ts';
 import { addReadRoute, addRoute, addWriteRoute } from '../../http/routing.ts';
 import { createTrustShare, getTrustShare, getTrustSummary, listTrustShares, revokeTrustShare } from './service.ts';
 
@@ -23,9 +23,12 @@ function addTrustSummaryRoute(scope: FastifyInstance): void {
         reply.status(204).send()
     );
 
-    addRoute(scope, 'getTrustSummary', (request) =>
-        runPublicRequest(request, (transaction) => getTrustSummary(transaction, request.params.code))
-    );
+    addRoute(scope, 'getTrustSummary', (request) => {
+        // A member has a lookup limit of their own, because a mobile carrier puts many phones behind one IP address.
+        const runRequest = request.headers.authorization ? runMemberRequest : runPublicRequest;
+
+        return runRequest(request, (transaction) => getTrustSummary(transaction, request.params.code));
+    });
 }
 
 export function addTrustShareRoutes(server: FastifyInstance, publicUrl: string): void {

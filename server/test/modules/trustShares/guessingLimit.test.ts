@@ -45,6 +45,12 @@ describe('after a client has split the allowed failed lookups between two server
         expect(response.statusCode).toBe(200);
     });
 
+    test('a signed-in member at the same address still gets the summary', async () => {
+        const member = await api.createMember();
+
+        expect((await member.send('getTrustSummary', { params: { code } })).statusCode).toBe(200);
+    });
+
     test('the client gets the summary an hour later', async () => {
         await api.shiftTime({ hours: 1 });
 
@@ -61,4 +67,22 @@ test('a successful lookup does not count toward the limit', async () => {
     }
 
     expect((await api.server.inject(request)).statusCode).toBe(200);
+});
+
+test('concurrent failed lookups do not exceed the limit', async () => {
+    const request = { url: `/v1/trust-summaries/${UNKNOWN_TRUST_CODE}`, remoteAddress: '192.0.2.9' };
+
+    const responses = await Promise.all(
+        Array.from({ length: LIMITS.failedCodeLookupsPerHour + 20 }, () => api.server.inject(request))
+    );
+
+    expect(responses.filter(({ statusCode }) => statusCode === 404).length).toBe(LIMITS.failedCodeLookupsPerHour);
+});
+
+test("a signed-in member's failed lookup counts against the member", async () => {
+    const member = await api.createMember();
+
+    await member.send('getTrustSummary', { params: { code: UNKNOWN_TRUST_CODE } });
+
+    expect(await api.queryAsOwner('select from failed_code_lookup where client_key = $1', [member.id])).toHaveLength(1);
 });
