@@ -20,7 +20,7 @@ export async function createHttpServer({ log, trustProxy }: HttpSettings): Promi
         logger: createLoggerOptions(log),
         trustProxy,
         bodyLimit: LIMITS.requestBodyBytes,
-        routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH },
+        routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH, ignoreTrailingSlash: true },
         frameworkErrors: sendProblem,
     });
 

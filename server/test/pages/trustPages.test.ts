@@ -34,6 +34,12 @@ describe('the summary page', () => {
         expect(text).toContain('Sverige · 25–34 år 4,3 1 betyg');
     });
 
+    test('opens from a link with a trailing slash', async () => {
+        const { code } = await createTrustShare(await api.createMember());
+
+        expect((await api.server.inject(`/t/${code}/`)).statusCode).toBe(200);
+    });
+
     test('says that a new member has no ratings', async () => {
         const { text } = await loadSummaryPage(await api.createMember());
 
@@ -92,6 +98,10 @@ describe('the summary page', () => {
 });
 
 describe('the code entry form', () => {
+    test.each(['/t', '/t/'])('is served at %s', async (path) => {
+        expect((await loadPage(api.server, path)).text).toContain('Code or link');
+    });
+
     test.each(['7kq4-m2ol', ' 7KQ4 M201 ', 'See https://ambocard.example/t/7KQ4M201.'])(
         'redirects %j to the summary page',
         async (code) => {
