@@ -8,7 +8,7 @@ import { acceptRequest, declineRequest, sendCounterOffer } from './answerService
 import { changeRelationCard } from './cardChangeService.ts';
 import { sendRequest } from './requestService.ts';
 import { endRelation, getRelation, saveRelationSettings } from './service.ts';
-import { getRelationVersionsJson, listRelationViews } from './viewQueries.ts';
+import { getRelationBatchJson, getRelationVersionsJson } from './viewQueries.ts';
 
 /** The `read` step of every write route under /v1/relations/:id. */
 export function readRelation(
@@ -21,9 +21,12 @@ export function readRelation(
 export function addRelationRoutes(server: FastifyInstance): void {
     addReadRoute(server, 'getRelation', readRelation);
 
-    addReadRoute(server, 'getRelationBatch', async (transaction, { body }) => ({
-        relations: await listRelationViews(transaction, body.relationIds),
-    }));
+    addRoute(server, 'getRelationBatch', async (request, reply) => {
+        const { relationIds } = request.body;
+        const json = await runMemberRequest(request, (transaction) => getRelationBatchJson(transaction, relationIds));
+
+        return reply.type('application/json').send(json);
+    });
 
     addRoute(server, 'getRelationVersions', async (request, reply) =>
         sendJsonWithEtag(reply, await runMemberRequest(request, getRelationVersionsJson))
