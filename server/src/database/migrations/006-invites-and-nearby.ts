@@ -23,6 +23,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
             lng double precision,
             pinged_at timestamptz(3)
         );
-        create index on nearby_ping (lat);
+        create index on nearby_ping (lat, lng);
     `.execute(db);
 }

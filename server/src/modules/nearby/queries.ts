@@ -5,6 +5,9 @@ import type { MemberTransaction } from '../../database/transaction.ts';
 
 const EARTH_RADIUS_METERS = 6_371_008.8;
 const RADIUS_DEGREES = (NEARBY.radiusMeters / EARTH_RADIUS_METERS) * (180 / Math.PI);
+/** Beyond these coordinates, the circle is near a pole or the antimeridian, and any longitude can be in range. */
+const BOUNDED_REGION = { maxLat: 80, maxLng: 179 };
+const LONGITUDE_MARGIN_DEGREES = RADIUS_DEGREES / Math.cos((BOUNDED_REGION.maxLat + RADIUS_DEGREES) * (Math.PI / 180));
 
 interface MemberInRange extends Omit<NearbyCandidate, 'age'> {
     id: string;
@@ -69,8 +72,8 @@ export async function findMemberIdByHandle(
 }
 
 /**
- * Returns the visible, unblocked members within the radius of the caller's ping, the caller included. The latitude
- * band uses the index, and the haversine formula is correct at the poles and the antimeridian. Handles are random, so
+ * Returns the visible, unblocked members within the radius of the caller's ping, the caller included. A bounding
+ * box uses the index, and the haversine formula is correct at the poles and the antimeridian. Handles are random, so
  * their order reveals no distance.
  */
 export async function listMembersInRange({ db, memberId }: MemberTransaction): Promise<MemberInRange[]> {
@@ -80,7 +83,15 @@ export async function listMembersInRange({ db, memberId }: MemberTransaction): P
             array(select category from card_field where member_id = member.id) as carded_categories
         from nearby_ping origin
         join member viewer on viewer.id = origin.member_id
+        cross join lateral (
+            select case
+                when abs(origin.lat) < ${BOUNDED_REGION.maxLat} and abs(origin.lng) < ${BOUNDED_REGION.maxLng}
+                    then ${LONGITUDE_MARGIN_DEGREES}::float8
+                else 360
+            end as lng
+        ) margin
         join nearby_ping ping on ping.lat between origin.lat - ${RADIUS_DEGREES} and origin.lat + ${RADIUS_DEGREES}
+            and ping.lng between origin.lng - margin.lng and origin.lng + margin.lng
         join member on member.id = ping.member_id
         where origin.member_id = ${memberId}
             and origin.visible_until > now()
