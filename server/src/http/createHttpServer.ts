@@ -4,7 +4,7 @@ import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastif
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { rejectUnknownRoute, sendProblem } from './errorHandler.ts';
 import { addJsonBodyParser } from './jsonBody.ts';
-import { createLoggerOptions, type LogSettings } from './logging.ts';
+import { CompletionLogController, createLoggerOptions, type LogSettings } from './logging.ts';
 
 /** A code parameter can be a whole pasted link. */
 const MAX_PARAMETER_LENGTH = 2_000;
@@ -18,6 +18,7 @@ export interface HttpSettings {
 export async function createHttpServer({ log, trustProxy }: HttpSettings): Promise<FastifyInstance> {
     const server = Fastify({
         logger: createLoggerOptions(log),
+        logController: new CompletionLogController(),
         trustProxy,
         bodyLimit: LIMITS.requestBodyBytes,
         routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH, ignoreTrailingSlash: true },

@@ -1,4 +1,10 @@
-import type { FastifyError, FastifyRequest, FastifyServerOptions } from 'fastify';
+import {
+    LogController,
+    type FastifyError,
+    type FastifyReply,
+    type FastifyRequest,
+    type FastifyServerOptions,
+} from 'fastify';
 import pg from 'pg';
 
 export interface LogSettings {
@@ -21,6 +27,21 @@ function serializeError(error: FastifyError): { type: string; message: string; s
     const frames = (error.stack ?? '').split('\n').filter((line) => line.startsWith('    at '));
 
     return { type: error.constructor.name, message, stack: frames.join('\n') };
+}
+
+/** Logs a request once, when it completes. Fastify's default is a second line when it arrives. */
+export class CompletionLogController extends LogController {
+    override incomingRequest(): void {}
+
+    override requestCompleted(error: Error | null | undefined, request: FastifyRequest, reply: FastifyReply): void {
+        const entry = { req: request, res: reply, responseTime: reply.elapsedTime };
+
+        if (error) {
+            reply.log.error({ ...entry, err: error }, 'Sending the response failed');
+        } else {
+            reply.log.info(entry, 'Request completed');
+        }
+    }
 }
 
 export function createLoggerOptions(settings: LogSettings): FastifyServerOptions['logger'] {

@@ -14,7 +14,7 @@ beforeEach(() => {
 });
 
 function expectLogWithout(...secrets) {
-    expect(logText).toContain('incoming request');
+    expect(logText).toContain('reqId');
     secrets.forEach((secret) => expect(logText).not.toContain(secret));
 }
 
