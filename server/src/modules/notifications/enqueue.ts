@@ -49,6 +49,8 @@ export async function enqueueCardNotification(transaction: MemberTransaction, ca
 
     const cardHolders = { ownerId: transaction.memberId, cardIds };
 
-    await notifyAudience(transaction, { memberIds: [transaction.memberId], cardHolders });
-    await enqueueJob(transaction, 'preparePush', { audience: { memberIds: [], cardHolders }, data: BACKGROUND_PUSH });
+    await Promise.all([
+        notifyAudience(transaction, { memberIds: [transaction.memberId], cardHolders }),
+        enqueueJob(transaction, 'preparePush', { audience: { memberIds: [], cardHolders }, data: BACKGROUND_PUSH }),
+    ]);
 }

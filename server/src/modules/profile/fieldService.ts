@@ -60,11 +60,11 @@ async function editField(
         throw new ApiError('version_conflict', `fieldId=${fieldId} has version=${field.version}, not ${baseVersion}`);
     }
 
-    await updateField(transaction, fieldId, input);
-
-    const cardIds = await listCardIdsWithField(transaction, fieldId);
-    await refreshCardDigests(transaction, cardIds);
-    await enqueueCardNotification(transaction, cardIds);
+    const [cardIds] = await Promise.all([
+        listCardIdsWithField(transaction, fieldId),
+        updateField(transaction, fieldId, input),
+    ]);
+    await Promise.all([refreshCardDigests(transaction, cardIds), enqueueCardNotification(transaction, cardIds)]);
 }
 
 export async function saveField(
