@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Rect } from 'react-native-svg';
+import { Icon } from '../components/atoms/Icon.tsx';
 import type { ColorName } from '../theme/colors.ts';
 import { radii } from '../theme/tokens.ts';
 import { useColors } from '../theme/useColors.ts';
-import { type IconName, icons } from './icons.ts';
+import type { IconName } from './icons.ts';
 
 const badges = {
     empty: { icon: 'add', color: 'primary' },
@@ -22,7 +23,6 @@ export type IllustrationName = keyof typeof badges;
 export function OutcomeIllustration({ name, size }: { name: IllustrationName; size: number }): ReactElement {
     const colors = useColors();
     const badge = badges[name];
-    const BadgeIcon = icons[badge.icon];
     const badgeSize = size * 0.32;
     const iconSize = badgeSize * 0.54;
 
@@ -59,7 +59,7 @@ export function OutcomeIllustration({ name, size }: { name: IllustrationName; si
                     { backgroundColor: colors[badge.color], borderColor: colors.surface },
                 ]}
             >
-                <BadgeIcon width={iconSize} height={iconSize} color={colors.surface} strokeWidth={2} />
+                <Icon name={badge.icon} color="surface" size={iconSize} />
             </View>
         </View>
     );
