@@ -97,6 +97,7 @@ export const FIELD_VALUE_CASES: FieldValueCase[] = [
         ['a handle in the path', 'social.example/@maja.lind', 'https://social.example/@maja.lind'],
         ['a link in the query', 'a.example/?url=https://b.example', 'https://a.example/?url=https://b.example'],
         ['a path that ends with punctuation', 'wiki.example/Maja_(Jr.)', 'https://wiki.example/Maja_(Jr.)'],
+        ['words before the link', 'Follow me! https://social.example/maja', 'https://social.example/maja'],
         ['a label and angle brackets', 'Photos: <https://social.example/maja>', 'https://social.example/maja'],
     ]),
     ...createRefusedCases('social', [
@@ -111,6 +112,7 @@ export const FIELD_VALUE_CASES: FieldValueCase[] = [
         ['a user name and a password', 'https://maja:secret@social.example/', 'link_has_credentials'],
         ['a user name that looks like a host', 'https://social.example@other.example/', 'link_has_credentials'],
         ['two links and a space', 'social.example/maja photos.example/maja', 'link_multiple'],
+        ['a site name before a link', 'example.com https://social.example/maja', 'link_multiple'],
         ['a link pasted twice', 'https://social.example/majahttps://social.example/maja', 'link_multiple'],
         ['a space in the path', 'https://social.example/maja lind', 'link_invalid'],
         ['a space in the host', 'https://my social.example/maja', 'link_invalid'],

@@ -11,6 +11,9 @@ const LINK_PARTS = /^(?:([a-z][a-z\d+-]*):)?\/*([^/?#]*)(.*)$/i;
 const HOST_AND_PORT = /^([^:]*)(?::(\d{1,5}))?$/;
 const FORBIDDEN_CHARACTER = /[ <>"\\]/;
 
+/** The words that an app's share button puts before a link, as in "Follow me! https://…". */
+const INTRODUCTION = /^[^./]+\.? (?=https?:\/\/)/i;
+
 /** A second link that is not part of the first one's path or query, as it is in "?url=https://". */
 const APPENDED_LINK = /[\w,;]https?:\/\//i;
 const DOTTED_NAME = /\.\p{L}{2}/u;
@@ -41,7 +44,7 @@ function buildHttpsLink(authority: string, path: string): NormalizationResult {
 
 /** Everything after the host stays as typed, because a path can depend on case and can end with punctuation. */
 export function normalizeLink(text: string): NormalizationResult {
-    const link = unwrapValue(text);
+    const link = unwrapValue(text).replace(INTRODUCTION, '');
     const [, scheme, authority = '', path = ''] = LINK_PARTS.exec(link) ?? [];
 
     if (scheme !== undefined && scheme.toLowerCase() !== 'https') {
