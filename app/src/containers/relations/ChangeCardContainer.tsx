@@ -16,6 +16,7 @@ import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
 import { formatDate } from '../../formatting/dates.ts';
 import { formatCategoryList } from '../../formatting/fields.ts';
 import { formatShortName } from '../../formatting/relations.ts';
+import { getServerDate } from '../../runtime/serverClock.ts';
 import { useEnqueue } from '../../runtime/useEnqueue.ts';
 import { getCardFields } from '../../selectors/cards.ts';
 import { useProfile } from '../../store/hooks.ts';
@@ -27,7 +28,7 @@ import { ExpiryInfo } from '../requests/ExpiryInfo.tsx';
 function ResultingExpiry({ relation, card }: { relation: Relation; card: Card }): ReactElement {
     const { t } = useTranslation('relations');
     const counterpartExpiry = getOfferedExpiries(relation).counterpart;
-    const ownExpiry = calculateExpiry(new Date(), [card]);
+    const ownExpiry = calculateExpiry(getServerDate(), [card]);
 
     if (counterpartExpiry === null || (ownExpiry !== null && ownExpiry <= new Date(counterpartExpiry))) {
         return <ExpiryInfo cards={[card]} />;
