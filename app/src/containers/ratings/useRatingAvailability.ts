@@ -1,23 +1,14 @@
 import { getRatingAvailability, type RatingAvailability, type Relation } from '@ambocard/core';
-import { useEffect, useState } from 'react';
+import { getServerDate } from '../../runtime/serverClock.ts';
+import { useClockValue } from '../../runtime/useClockValue.ts';
 
-/** Renders again at the moment when rating opens. */
+function getCurrentAvailability(relation: Relation | undefined): RatingAvailability {
+    return relation ? getRatingAvailability(relation, getServerDate()) : { status: 'unavailable' };
+}
+
+/** Renders again when rating opens. */
 export function useRatingAvailability(relation: Relation | undefined): RatingAvailability {
-    const [now, setNow] = useState(() => new Date());
-    const availability: RatingAvailability = relation
-        ? getRatingAvailability(relation, now)
-        : { status: 'unavailable' };
-    const opensAtMs = availability.status === 'waiting' ? availability.opensAt.getTime() : null;
+    useClockValue(() => getCurrentAvailability(relation).status);
 
-    useEffect(() => {
-        if (opensAtMs === null) {
-            return undefined;
-        }
-
-        const timer = setTimeout(() => setNow(new Date(opensAtMs)), opensAtMs - Date.now());
-
-        return () => clearTimeout(timer);
-    }, [opensAtMs]);
-
-    return availability;
+    return getCurrentAvailability(relation);
 }

@@ -14,6 +14,7 @@ import { InfoBox } from '../../components/molecules/InfoBox.tsx';
 import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
 import { SettingsRow } from '../../components/molecules/SettingsRow.tsx';
 import { formatClosure, formatShortName } from '../../formatting/relations.ts';
+import { getServerDate } from '../../runtime/serverClock.ts';
 import { useProfile } from '../../store/hooks.ts';
 import type { RelationView } from '../../sync/views.ts';
 import { CounterpartHeader } from './CounterpartHeader.tsx';
@@ -74,7 +75,7 @@ export function ClosedRelationContainer({
                 <InfoBox icon="eyeOff">{t(`closed.${kind}.summary`)}</InfoBox>
             )}
             {counterpart.isBlocked && <InfoBox icon="block">{t('moderation:block.status')}</InfoBox>}
-            {getRatingAvailability(relation, new Date()).status === 'open' && (
+            {getRatingAvailability(relation, getServerDate()).status === 'open' && (
                 <SettingsRow
                     icon="star"
                     title={t('detail.rate')}

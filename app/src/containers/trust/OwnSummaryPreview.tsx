@@ -2,6 +2,7 @@ import { calculateAge, getAgeBand } from '@ambocard/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/atoms/AppText.tsx';
+import { getServerDate } from '../../runtime/serverClock.ts';
 import { useProfile } from '../../store/hooks.ts';
 import { useOwnRatingSummary } from '../ratings/useOwnRatingSummary.ts';
 import { TrustSummaryCard } from './TrustSummaryCard.tsx';
@@ -11,7 +12,7 @@ export function OwnSummaryPreview({ recipientLabel }: { recipientLabel: string |
     const { t } = useTranslation('trust');
     const { firstName, country, birthDate } = useProfile().member;
     const ratingSummary = useOwnRatingSummary();
-    const ageBand = getAgeBand(calculateAge(birthDate, new Date()));
+    const ageBand = getAgeBand(calculateAge(birthDate, getServerDate()));
 
     return (
         <>

@@ -1,18 +1,18 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import { addMinutes } from 'date-fns/addMinutes';
 import { useRatingAvailability } from '../../../src/containers/ratings/useRatingAvailability.ts';
 import { buildRelation, getTimeAfterDays } from '../../support/factories.ts';
 
 jest.useFakeTimers();
 
 test.each([
-    [11, 'waiting'],
-    [12, 'open'],
-])('a relation that was 12 hours old on mount is, %i hours later, %s', async (hourCount, expected) => {
-    const relation = buildRelation({ acceptedAt: getTimeAfterDays(-0.5) });
+    ['waiting', 59],
+    ['open', 60],
+])('a rating that opens in one minute is %s after %i seconds', async (expected, secondCount) => {
+    const relation = buildRelation({ acceptedAt: addMinutes(getTimeAfterDays(-1), 1).toISOString() });
     const { result } = await renderHook(() => useRatingAvailability(relation));
 
-    await act(() => jest.advanceTimersByTime(hoursToMilliseconds(hourCount)));
+    await act(() => jest.advanceTimersByTime(secondCount * 1000));
 
     expect(result.current.status).toBe(expected);
 });

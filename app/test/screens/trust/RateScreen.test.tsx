@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { formatDateTime } from '../../../src/formatting/dates.ts';
 import { buildRelation, getTimeAfterDays } from '../../support/factories.ts';
 import { SAMPLE_RATING } from '../../support/phoneActions.ts';
@@ -7,8 +8,8 @@ import { renderApp } from '../../support/renderApp.tsx';
 import { pressButton, pressControl, pressSystemBack } from '../../support/screenActions.ts';
 import { waitForRequest } from '../../support/sentRequests.ts';
 
-async function renderRateScreen(relation = buildRelation()) {
-    const app = await renderApp({ relations: [relation] });
+async function renderRateScreen(relation = buildRelation(), options = {}) {
+    const app = await renderApp({ relations: [relation], ...options });
 
     if (relation.status === 'ended') {
         await pressButton(/^Past/);
@@ -39,6 +40,14 @@ test('says when rating opens for a relation that is under 24 hours old', async (
 
     expect(await screen.findByText(`Rating opens ${formatDateTime(addHours(acceptedAt, 24))}`)).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Save rating' })).toBeNull();
+});
+
+test("keeps rating closed when only the phone's clock has passed the 24 hours", async () => {
+    const relation = buildRelation({ acceptedAt: getTimeAfterDays(-1.5) });
+
+    await renderRateScreen(relation, { prepare: ({ stub }) => stub.setClockOffset(-hoursToMilliseconds(24)) });
+
+    expect(await screen.findByText(/^Rating opens/)).toBeVisible();
 });
 
 test('says that a relation cannot be rated once it has ended within 24 hours', async () => {
