@@ -10,7 +10,8 @@ const STAR_COUNTS = [1, 2, 3, 4, 5];
 
 interface StarInputProps {
     label: string;
-    value: number | null;
+    /** 0 when no star is selected. */
+    value: number;
     onChange: (starCount: number) => void;
 }
 
@@ -22,7 +23,7 @@ export function StarInput({ label, value, onChange }: StarInputProps): ReactElem
             <AppText variant="subtitle">{label}</AppText>
             <View role="radiogroup" aria-label={label} style={styles.stars}>
                 {STAR_COUNTS.map((count) => {
-                    const isFilled = count <= (value ?? 0);
+                    const isFilled = count <= value;
 
                     return (
                         <Touchable
