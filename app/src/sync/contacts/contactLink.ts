@@ -3,12 +3,13 @@ import type { SyncTargets } from './syncTargets.ts';
 
 export const contactLinkSchema = z.object({
     /**
+     * - `pending`: a run may have written the contact. A sign-out needs the key to know the marker as this member's.
      * - `linked`: the contacts in `contactIds` carry the marker.
      * - `matched`: an existing contact has the same phone number or e-mail address, and the user has not chosen yet.
      * - `deleted`: the user deleted the contact, which turned sync off.
      * - `inaccessible`: the contact is missing under limited access, so it may still exist.
      */
-    status: z.enum(['linked', 'matched', 'deleted', 'inaccessible']),
+    status: z.enum(['pending', 'linked', 'matched', 'deleted', 'inaccessible']),
     contactIds: z.array(z.string()),
     /** The version of the last reconciled target. */
     targetVersion: z.string().optional(),
@@ -22,6 +23,19 @@ export type ContactLinks = ReadonlyMap<string, ContactLink>;
 /** Whether the contact existed when it was last accessible. */
 export function hasContact(link: ContactLink | undefined): boolean {
     return link?.status === 'linked' || link?.status === 'inaccessible';
+}
+
+/** Returns `links` with a pending link for each target that has entries to write and no link. */
+export function addPendingLinks(targets: SyncTargets, links: ContactLinks): ContactLinks {
+    const allLinks = new Map(links);
+
+    for (const { contactKey, entries } of targets.values()) {
+        if (entries.length > 0 && !links.has(contactKey)) {
+            allLinks.set(contactKey, { status: 'pending', contactIds: [] });
+        }
+    }
+
+    return allLinks;
 }
 
 export function listContactKeys(targets: SyncTargets, links: ContactLinks): string[] {

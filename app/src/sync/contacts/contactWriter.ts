@@ -2,7 +2,8 @@ import type { Counterpart } from '@ambocard/core';
 import type { DeviceContact, NewDeviceContact } from '../../services/contacts/addressBook.ts';
 import { updateEndedNotice } from './endedNotice.ts';
 import { hasEntryWrites, planEntryWrites, type EntryWrites } from './entryWrites.ts';
-import { createMarker, getContactKeys } from './ownership.ts';
+import { getForeignKeys } from './markers.ts';
+import { createMarker, getContactKeys, isEntryOfKey, tagEntry } from './ownership.ts';
 import type { ReconciliationInput } from './reconciliation.ts';
 import type { SyncTarget } from './syncTargets.ts';
 
@@ -25,7 +26,7 @@ export async function updateContact(input: ReconciliationInput, snapshot: Device
     if (isNoticeOutdated(input, contact)) {
         const hasEnded = getTargets(input, contact).every((target) => target.state !== 'active');
 
-        await updateEndedNotice(input.addressBook, contact, hasEnded);
+        await updateEndedNotice(input.addressBook, omitForeignEntries(input, contact), hasEnded);
     }
 }
 
@@ -57,10 +58,20 @@ function getTargets({ targets }: ReconciliationInput, contact: DeviceContact): S
     return getContactKeys(contact).flatMap((contactKey) => targets.get(contactKey) ?? []);
 }
 
-function planContactWrites(input: ReconciliationInput, contact: DeviceContact): EntryWrites {
-    const expectedEntries = getTargets(input, contact).flatMap((target) => target.entries);
+function omitForeignEntries(input: ReconciliationInput, contact: DeviceContact): DeviceContact {
+    const foreignKeys = getForeignKeys(input, contact);
+    const entries = contact.entries.filter((entry) => !foreignKeys.some((key) => isEntryOfKey(entry, key)));
 
-    return planEntryWrites(contact.entries, expectedEntries, input.country);
+    return { ...contact, entries };
+}
+
+function planContactWrites(input: ReconciliationInput, contact: DeviceContact): EntryWrites {
+    const hasForeignMarker = getForeignKeys(input, contact).length > 0;
+    const expectedEntries = getTargets(input, contact).flatMap(({ contactKey, entries }) =>
+        hasForeignMarker ? entries.map((entry) => tagEntry(entry, contactKey)) : entries
+    );
+
+    return planEntryWrites(omitForeignEntries(input, contact).entries, expectedEntries, input.country);
 }
 
 /** False once a target is reconciled, so that a notice that the user has deleted does not return. */

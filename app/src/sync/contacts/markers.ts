@@ -15,6 +15,15 @@ export function indexMarkers(contacts: readonly DeviceContact[]): Map<string, st
     return index;
 }
 
+/** Returns the markers that are not this member's. They come from a shared contacts account or a forwarded contact. */
+export function getForeignKeys({ targets, links }: ReconciliationInput, contact: DeviceContact): string[] {
+    return getContactKeys(contact).filter((contactKey) => !targets.has(contactKey) && !links.has(contactKey));
+}
+
+export function isManagedContact(input: ReconciliationInput, contact: DeviceContact): boolean {
+    return getContactKeys(contact).length > getForeignKeys(input, contact).length || hasLostMarker(contact);
+}
+
 /** Returns the contacts that need a marker: one that the user chose to link, or a linked one that lost only its marker. */
 export function findMissingMarkers(
     { targets, links, choices }: ReconciliationInput,

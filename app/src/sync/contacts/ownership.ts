@@ -1,8 +1,9 @@
 import type { DeviceContact, NewContactEntry } from '../../services/contacts/addressBook.ts';
 
-/** Never translate or change these two: they identify what any earlier installation has written. */
+/** Never translate or change these: they identify what any earlier installation has written. */
 const LABEL_SUFFIX = '[Ambocard]';
 const MARKER_URL_PREFIX = 'ambocard://contact/';
+const TAG_LENGTH = 4;
 
 export function addLabelSuffix(text: string): string {
     return `${text} ${LABEL_SUFFIX}`.trim();
@@ -11,6 +12,20 @@ export function addLabelSuffix(text: string): string {
 /** The app may change or delete an entry exactly while this is true. */
 export function isOwnedEntry(entry: NewContactEntry): boolean {
     return entry.label.endsWith(LABEL_SUFFIX);
+}
+
+function getTaggedSuffix(contactKey: string): string {
+    return addLabelSuffix(`#${contactKey.slice(0, TAG_LENGTH)}`);
+}
+
+/** Names the entry's marker in its label, for a contact that the phones of several members write. */
+export function tagEntry(entry: NewContactEntry, contactKey: string): NewContactEntry {
+    return { ...entry, label: entry.label.slice(0, -LABEL_SUFFIX.length) + getTaggedSuffix(contactKey) };
+}
+
+/** Whether `entry` is the marker of `contactKey`, or has its tag. */
+export function isEntryOfKey(entry: NewContactEntry, contactKey: string): boolean {
+    return entry.value === MARKER_URL_PREFIX + contactKey || entry.label.endsWith(getTaggedSuffix(contactKey));
 }
 
 export function createMarker(contactKey: string): NewContactEntry {

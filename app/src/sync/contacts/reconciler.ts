@@ -4,9 +4,9 @@ import { reuseIfEqual } from '../records.ts';
 import { listContactKeys, type ContactLink, type ContactLinks } from './contactLink.ts';
 import { createContactMatcher, type ContactMatcher } from './contactMatches.ts';
 import { updateContact } from './contactWriter.ts';
-import { findMissingMarkers, indexMarkers } from './markers.ts';
+import { findMissingMarkers, indexMarkers, isManagedContact } from './markers.ts';
 import { resolveMissingContact } from './missingContact.ts';
-import { createMarker, getContactKeys, isMarker, isOwnedEntry } from './ownership.ts';
+import { createMarker, getContactKeys } from './ownership.ts';
 import type { ReconciliationInput, ReconciliationResult } from './reconciliation.ts';
 
 const log = createLogger('contacts');
@@ -21,7 +21,7 @@ export async function reconcileContacts(input: ReconciliationInput): Promise<Rec
     const contactKeys = outdatedContacts ? [...input.outdatedKeys] : listContactKeys(input.targets, input.links);
     const findMatches = createContactMatcher(contacts, input.country);
 
-    for (const contact of contacts.filter(({ entries }) => entries.some(isOwnedEntry) || entries.some(isMarker))) {
+    for (const contact of contacts.filter((candidate) => isManagedContact(input, candidate))) {
         await attemptWrite(context, getContactKeys(contact), () => updateContact(input, contact));
     }
 

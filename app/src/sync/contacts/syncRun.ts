@@ -4,7 +4,7 @@ import { canAccessContacts } from '../../services/contacts/addressBook.ts';
 import type { Services } from '../../services/services.ts';
 import type { ContactSyncState } from '../../store/contactSyncStore.ts';
 import type { Enqueue } from '../outbox/outboxItem.ts';
-import { listContactKeys, listOutdatedKeys } from './contactLink.ts';
+import { addPendingLinks, listContactKeys, listOutdatedKeys } from './contactLink.ts';
 import { readFlag, readLinks, writeFlag, writeLinks } from './contactSyncStorage.ts';
 import { reconcileContacts } from './reconciler.ts';
 import type { ReconciliationInput } from './reconciliation.ts';
@@ -50,7 +50,7 @@ export async function runSync({ services, enqueue, store }: SyncDependencies, re
     const isRecovery = await readFlag(keyValueStorage, 'isRunIncomplete');
     const outdatedKeys = new Set(isRecovery ? listContactKeys(targets, links) : listOutdatedKeys(targets, links));
     const hasHiddenContact = [...links.values()].some((link) => link.status === 'inaccessible');
-    // A phone with sync off must not keep removing what another phone writes to the same contacts account.
+    // A phone with sync off must not keep removing what the member's other phone writes to the same contacts account.
     const isIdle = !isEnabled && outdatedKeys.size === 0 && !hasHiddenContact;
     const isScanRequired = isRecovery || (request.isScanRequired && !isIdle);
 
@@ -58,7 +58,11 @@ export async function runSync({ services, enqueue, store }: SyncDependencies, re
         return;
     }
 
+    const initialLinks = addPendingLinks(targets, links);
+
     await writeFlag(keyValueStorage, 'isRunIncomplete', true);
+    await writeLinks(keyValueStorage, initialLinks, links);
+    store.setState({ links: initialLinks });
 
     const result = await reconcileContacts({
         addressBook,
@@ -66,14 +70,14 @@ export async function runSync({ services, enqueue, store }: SyncDependencies, re
         country: request.country,
         choices: request.choices,
         targets,
-        links,
+        links: initialLinks,
         outdatedKeys,
         isScanRequired,
         disableSync: (id) => enqueue('updateRelationSettings', { params: { id }, body: { contactSyncEnabled: false } }),
     });
     const hasFailed = result.failures.length > 0;
 
-    await writeLinks(keyValueStorage, result.links, links);
+    await writeLinks(keyValueStorage, result.links, initialLinks);
     store.setState({ links: result.links, matches: result.matches ?? matches, hasFailed });
     await writeFlag(keyValueStorage, 'isRunIncomplete', hasFailed);
 }

@@ -60,16 +60,30 @@ test('resolves without permission when nothing was written', async () => {
     await expect(phone.contactSync.clear()).resolves.toBeUndefined();
 });
 
-test.each([0, 1, 2, 3])('finishes at the next launch after a crash that follows %i writes', async (writeCount) => {
+test.each([0, 1, 2, 3, 4, 5])(
+    'finishes at the next launch after a crash that follows %i writes',
+    async (writeCount) => {
+        const phone = createPhone();
+        await phone.syncRelations([buildRelation(), buildRelation()]);
+        phone.crashAfterWrites(writeCount);
+        await expect(phone.contactSync.clear()).rejects.toThrow('Contact entries may remain');
+        phone.restartApp();
+
+        await phone.contactSync.clear();
+
+        expect(phone.getValues()).toEqual([[], []]);
+    }
+);
+
+test.each([3, 4, 5, 6])('removes the values of a first run that crashed after %i writes', async (writeCount) => {
     const phone = createPhone();
-    await phone.syncRelations([buildRelation(), buildRelation()]);
     phone.crashAfterWrites(writeCount);
-    await expect(phone.contactSync.clear()).rejects.toThrow('Contact entries may remain');
+    await phone.syncRelations([buildRelation()]);
     phone.restartApp();
 
     await phone.contactSync.clear();
 
-    expect(phone.getValues()).toEqual([[], []]);
+    expect(phone.getValues().flat()).toEqual([]);
 });
 
 describe('after a sign-out with the permission withdrawn', () => {

@@ -32,16 +32,19 @@ describe('the marker', () => {
         expect(phone.getValues()).toHaveLength(1);
     });
 
-    test.each([0, 1, 2, 3, 4])('prevents a duplicate after a crash that follows %i writes', async (writeCount) => {
-        const phone = createPhone();
-        phone.crashAfterWrites(writeCount);
-        await phone.syncRelations([buildRelation()]);
-        phone.restartApp();
+    test.each([0, 1, 2, 3, 4, 5, 6])(
+        'prevents a duplicate after a crash that follows %i writes',
+        async (writeCount) => {
+            const phone = createPhone();
+            phone.crashAfterWrites(writeCount);
+            await phone.syncRelations([buildRelation()]);
+            phone.restartApp();
 
-        await phone.syncRelations();
+            await phone.syncRelations();
 
-        expect(phone.getValues()).toEqual([['+46707654321']]);
-    });
+            expect(phone.getValues()).toEqual([['+46707654321']]);
+        }
+    );
 
     test('finds the contact after a merge has changed its ID', async () => {
         const { phone, relation } = await createSyncedPhone();
@@ -111,8 +114,8 @@ describe('a launch in the background', () => {
     test('removes the revoked values of a contact whose link a crash has lost', async () => {
         const { phone, relation } = await createSyncedPhone();
         const otherRelation = buildRelation();
-        // The first write sets the flag of the run, and the second creates the contact.
-        phone.crashAfterWrites(2);
+        // Three writes store the flag and the pending link, and the fourth creates the contact.
+        phone.crashAfterWrites(4);
         await phone.syncRelations([relation, otherRelation]);
         phone.restartApp({ isForeground: false });
 
