@@ -10,11 +10,12 @@ export interface JobPayloads {
     sendPush: PushDelivery[];
 }
 
-/** Adds a job that runs if, and after, the transaction commits. */
+/** Adds a job that runs if, and after, the transaction commits. A lower `priority` runs first. */
 export async function enqueueJob<Name extends keyof JobPayloads>(
     { db }: Transaction,
     taskName: Name,
-    payload: JobPayloads[Name]
+    payload: JobPayloads[Name],
+    priority = 0
 ): Promise<void> {
-    await sql`select enqueue_job(${taskName}, ${JSON.stringify(payload)})`.execute(db);
+    await sql`select enqueue_job(${taskName}, ${JSON.stringify(payload)}, ${priority})`.execute(db);
 }

@@ -33,6 +33,16 @@ export function createDatabaseTasks({ database }: PushContext): TaskTable {
         notifyOverdueRelations: createScheduledTask(EVERY_MINUTE, notifyOverdueRelations),
         deleteExpiredTransientData: createScheduledTask(EVERY_MINUTE, deleteExpiredTransientData),
         deleteExpiredRecords: createScheduledTask(EVERY_HOUR, deleteExpiredRecords),
+        // The queue itself waits 4 hours. A job that can be retried is bounded by timeouts far below 2 minutes.
+        unlockInterruptedJobs: {
+            schedule: EVERY_MINUTE,
+            async run(_payload, helpers) {
+                await helpers.query(`
+                    select graphile_worker.force_unlock_workers(array_agg(locked_by))
+                    from graphile_worker.jobs where attempts < max_attempts and locked_at < now() - interval '2 minutes'
+                `);
+            },
+        },
         deleteFailedJobs: {
             schedule: EVERY_HOUR,
             async run(_payload, helpers) {

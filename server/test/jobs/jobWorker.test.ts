@@ -64,6 +64,7 @@ test('schedules the periodic tasks', async () => {
             'deleteFailedJobs',
             'enqueueDueRefreshes',
             'notifyOverdueRelations',
+            'unlockInterruptedJobs',
         ]);
 });
 

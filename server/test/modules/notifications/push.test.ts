@@ -67,6 +67,16 @@ describe('a visible notice', () => {
         expect(await listMessages(token)).toMatchObject([{ data: { kind: 'acceptance', relationId } }]);
     });
 
+    test('goes ahead of earlier background messages', async () => {
+        const pair = await addPushTokens(await api.createActiveRelation());
+        await pair.requester.editField(pair.requesterCard.fields[0], { label: 'Office' });
+
+        await api.createPendingRelation({ recipient: pair.recipient });
+
+        const messages = await listMessages(pair.recipientToken);
+        expect(messages.map(({ data }) => data.kind)).toEqual(['request', 'refresh']);
+    });
+
     test('uses the language of the latest registration', async () => {
         const recipient = await api.createMember();
         const token = await registerPushToken(recipient, { language: 'en' });
@@ -83,6 +93,36 @@ describe('a visible notice', () => {
         await recipient.setCriteria({ minAge: 60 });
 
         await api.createPendingRelation({ recipient });
+
+        expect(await listMessages(token)).toEqual([]);
+    });
+});
+
+describe('a job that a process has locked', () => {
+    async function enqueueLockedNotice(lockAge) {
+        const recipient = await api.createMember();
+        const token = await registerPushToken(recipient);
+        await api.createPendingRelation({ recipient });
+        await api.queryAsOwner(
+            'update graphile_worker._private_jobs set attempts = 1, locked_by = $1, locked_at = now() - $2::interval',
+            ['other-process', lockAge]
+        );
+
+        return token;
+    }
+
+    test('runs again when the lock is older than 2 minutes', async () => {
+        const token = await enqueueLockedNotice('3 minutes');
+
+        await jobs.runScheduledTask('unlockInterruptedJobs');
+
+        expect(await listMessages(token)).toHaveLength(1);
+    });
+
+    test('stays with that process while it may be running', async () => {
+        const token = await enqueueLockedNotice('15 seconds');
+
+        await jobs.runScheduledTask('unlockInterruptedJobs');
 
         expect(await listMessages(token)).toEqual([]);
     });

@@ -32,9 +32,12 @@ export async function savePushToken(
     }
 }
 
+/** Background messages go last, so that one edit with thousands of holders delays nobody's visible notice. */
 export async function enqueueDeliveries(transaction: Transaction, deliveries: PushDelivery[]): Promise<void> {
     for (const batch of splitIntoBatches(deliveries, MESSAGES_PER_REQUEST)) {
-        await enqueueJob(transaction, 'sendPush', batch);
+        const priority = batch.every(({ data }) => data.kind === 'refresh') ? 1 : 0;
+
+        await enqueueJob(transaction, 'sendPush', batch, priority);
     }
 }
 
