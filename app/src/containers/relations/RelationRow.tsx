@@ -10,6 +10,8 @@ import { formatTimeLeft } from '../../formatting/dates.ts';
 import { joinWithDots } from '../../formatting/lists.ts';
 import { formatMemberName } from '../../formatting/members.ts';
 import { formatClosure, formatExpiry, getRequestStage } from '../../formatting/relations.ts';
+import { getServerDate } from '../../runtime/serverClock.ts';
+import { useClockValue } from '../../runtime/useClockValue.ts';
 import { useProfile } from '../../store/hooks.ts';
 import type { RelationView } from '../../sync/views.ts';
 
@@ -17,6 +19,7 @@ function useSubtitle(relation: RelationView): string {
     const { t } = useTranslation('requests');
     const card = useProfile().cards.find(({ id }) => id === relation.ownCardId);
     const cardName = card ? formatCardName(card) : null;
+    const timeLeft = useClockValue(() => relation.status === 'pending' && formatTimeLeft(relation.lapsesAt));
 
     if (!isOpenStatus(relation.status)) {
         return formatClosure(relation);
@@ -26,7 +29,7 @@ function useSubtitle(relation: RelationView): string {
         return joinWithDots([cardName, formatExpiry(relation.expiresAt)]);
     }
 
-    const progress = joinWithDots([t(`stages.${getRequestStage(relation)}`), formatTimeLeft(relation.lapsesAt)]);
+    const progress = joinWithDots([t(`stages.${getRequestStage(relation)}`), timeLeft]);
     const terms = cardName ?? (relation.counterpartOffer && formatCardTerms(relation.counterpartOffer));
 
     return terms ? `${progress}\n${terms}` : progress;
@@ -43,7 +46,7 @@ function StatusTag({ relation }: { relation: RelationView }): ReactElement | nul
         return null;
     }
 
-    const dayCount = differenceInCalendarDays(relation.expiresAt, new Date());
+    const dayCount = differenceInCalendarDays(relation.expiresAt, getServerDate());
 
     return dayCount > 1 ? null : <Tag tone="warning" label={t(dayCount === 1 ? 'endsTomorrow' : 'endsToday')} />;
 }

@@ -10,18 +10,46 @@ import { useSnackbar } from '../../components/molecules/SnackbarProvider.tsx';
 import { formatTimeAgo } from '../../formatting/dates.ts';
 import { formatFieldLabel, formatFieldValue, getCategoryIcon, sortFields } from '../../formatting/fields.ts';
 import { joinWithDots } from '../../formatting/lists.ts';
+import { useClockValue } from '../../runtime/useClockValue.ts';
 import { useCopyText } from '../../services/clipboard/useCopyText.ts';
 import { useServices } from '../../services/servicesContext.ts';
 import { getFieldUrl } from './fieldUrl.ts';
 
 const SHORTCUT_CATEGORIES = ['phone', 'email'] as const;
 
+interface SharedFieldRowProps {
+    field: Field;
+    onOpen: (() => Promise<void>) | undefined;
+}
+
+function SharedFieldRow({ field, onOpen }: SharedFieldRowProps): ReactElement {
+    const { t } = useTranslation('relations');
+    const copyText = useCopyText();
+    const timeAgo = useClockValue(() => field.updatedAt && formatTimeAgo(field.updatedAt));
+
+    return (
+        <FieldRow
+            icon={getCategoryIcon(field.category)}
+            label={joinWithDots([formatFieldLabel(field), timeAgo && t('detail.updated', { time: timeAgo })])}
+            value={formatFieldValue(field)}
+            onPress={onOpen}
+            trailing={
+                <IconButton
+                    icon="copy"
+                    color="onSurfaceVariant"
+                    label={t('detail.copy', { label: formatFieldLabel(field) })}
+                    onPress={() => copyText(field.value)}
+                />
+            }
+        />
+    );
+}
+
 /** The counterpart's values, with shortcuts to call, mail and rate them. */
 export function SharedFields({ fields, onRate }: { fields: Field[]; onRate: () => void }): ReactElement {
     const { t } = useTranslation('relations');
     const { links } = useServices();
     const showSnackbar = useSnackbar();
-    const copyText = useCopyText();
 
     function createOpenHandler(field: Field | undefined): (() => Promise<void>) | undefined {
         const url = field && getFieldUrl(field);
@@ -50,24 +78,7 @@ export function SharedFields({ fields, onRate }: { fields: Field[]; onRate: () =
             </Row>
             <RowGroup>
                 {sortFields(fields).map((field) => (
-                    <FieldRow
-                        key={field.id}
-                        icon={getCategoryIcon(field.category)}
-                        label={joinWithDots([
-                            formatFieldLabel(field),
-                            field.updatedAt && t('detail.updated', { time: formatTimeAgo(field.updatedAt) }),
-                        ])}
-                        value={formatFieldValue(field)}
-                        onPress={createOpenHandler(field)}
-                        trailing={
-                            <IconButton
-                                icon="copy"
-                                color="onSurfaceVariant"
-                                label={t('detail.copy', { label: formatFieldLabel(field) })}
-                                onPress={() => copyText(field.value)}
-                            />
-                        }
-                    />
+                    <SharedFieldRow key={field.id} field={field} onOpen={createOpenHandler(field)} />
                 ))}
             </RowGroup>
         </>
