@@ -1,5 +1,5 @@
 import type { ServerResponse } from 'node:http';
-import { getRoute, REFRESH_EVENT_NAME, type RouteName, type RouteResponse } from '@ambocard/core';
+import { getRoute, REFRESH_EVENT_NAME, type RefreshScope, type RouteName, type RouteResponse } from '@ambocard/core';
 import { sendJsonWithEtag } from '@ambocard/server/http/etag.ts';
 import Fastify, { type FastifyReply, type FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
@@ -24,7 +24,9 @@ export interface StubApi extends FaultInjection {
     setResponse: <Name extends RouteName>(routeName: Name, response: RouteResponse<Name> | StubHandler<Name>) => void;
     /** Returns the valid requests of a route, or of all routes, in order. It includes those that met a fault. */
     getRequests: (routeName?: RouteName) => RecordedRequest[];
-    sendRefreshEvent: () => void;
+    /** Puts the Date header `offsetMs` ahead of the phone's clock. */
+    setClockOffset: (offsetMs: number) => void;
+    sendRefreshEvent: (scope?: RefreshScope) => void;
     closeEventStreams: () => void;
     close: () => Promise<void>;
 }
@@ -62,6 +64,7 @@ export async function startStubApi(initialAccount: Partial<StubAccount> = {}): P
     const eventStreams = new Set<ServerResponse>();
     const server = Fastify({ forceCloseConnections: true });
     const faultInjection = registerFaultInjection(server);
+    let clockOffsetMs = 0;
 
     function openEventStream(reply: FastifyReply): FastifyReply {
         reply.raw.writeHead(200, { 'content-type': 'text/event-stream' }).flushHeaders();
@@ -75,6 +78,8 @@ export async function startStubApi(initialAccount: Partial<StubAccount> = {}): P
         const handler = handlers[name] as ((input: RequestInput) => unknown) | undefined;
         const result = await handler?.(parseRequest(name, request));
         const { response } = getRoute(name);
+        // Node's own Date header ignores a test's fake clock.
+        reply.header('date', new Date(Date.now() + clockOffsetMs).toUTCString());
 
         return response ? sendJsonWithEtag(reply, JSON.stringify(response.parse(result))) : reply.status(204).send();
     }
@@ -103,8 +108,14 @@ export async function startStubApi(initialAccount: Partial<StubAccount> = {}): P
             Object.assign(handlers, { [routeName]: typeof response === 'function' ? response : () => response });
         },
         getRequests: (routeName) => requests.filter((request) => !routeName || request.routeName === routeName),
-        sendRefreshEvent: () =>
-            eventStreams.forEach((stream) => stream.write(`event: ${REFRESH_EVENT_NAME}\ndata: {}\n\n`)),
+        setClockOffset(offsetMs) {
+            clockOffsetMs = offsetMs;
+        },
+        sendRefreshEvent(scope = 'all') {
+            const event = `event: ${REFRESH_EVENT_NAME}\ndata: ${JSON.stringify({ scope })}\n\n`;
+
+            eventStreams.forEach((stream) => stream.write(event));
+        },
         closeEventStreams: () => eventStreams.forEach((stream) => stream.destroy()),
         close: () => server.close(),
     };

@@ -1,4 +1,4 @@
-import { REFRESH_EVENT_NAME } from '@ambocard/core';
+import { REFRESH_EVENT_NAME, refreshEventSchema, type RefreshScope } from '@ambocard/core';
 import { createParser } from 'eventsource-parser';
 import { hasContentType, readError } from './responses.ts';
 
@@ -6,7 +6,7 @@ export const EVENT_STREAM_CONTENT_TYPE = 'text/event-stream';
 
 export interface EventStreamListener {
     onOpen: () => void;
-    onRefresh: () => void;
+    onRefresh: (scope: RefreshScope) => void;
 }
 
 /** Reads server-sent events until the stream ends. `onChunk` is called for heartbeats too. */
@@ -22,9 +22,9 @@ export async function readEventStream(
     const reader = response.body.getReader();
     const decoder = new TextDecoder();
     const parser = createParser({
-        onEvent({ event }) {
+        onEvent({ event, data }) {
             if (event === REFRESH_EVENT_NAME) {
-                listener.onRefresh();
+                listener.onRefresh(refreshEventSchema.parse(JSON.parse(data)).scope);
             }
         },
     });

@@ -11,7 +11,7 @@ import { openMemberStorage } from './memberStorage.ts';
 import { loadOutbox } from './outbox/outbox.ts';
 import type { DisplayData, Enqueue, QueuedRouteName } from './outbox/outboxItem.ts';
 import { createOutboxSender } from './outbox/outboxSender.ts';
-import { createRefresher } from './refresher.ts';
+import { createRefresher, type Refresher } from './refresher.ts';
 import { createViewBuilder, findNextExpiry } from './viewBuilder.ts';
 import type { MemberView } from './views.ts';
 import { applyResult } from './writes/confirmedWrites.ts';
@@ -20,14 +20,13 @@ export type Credentials = RouteResponse<'createSession'>;
 
 /** One session's token, cache and outbox. They are created and closed together, so members never mix. */
 export interface MemberSync {
-    memberId: string;
     token: string;
     api: ApiClient;
     /** Calls the API at once, and caches a record that the call returns. */
     callApi: CallApi;
     enqueue: Enqueue;
     discardItem: (itemId: string) => Promise<void>;
-    refreshCache: () => Promise<void>;
+    refreshCache: Refresher['refreshCache'];
     /** Applies expiries, sends the outbox without awaiting its backoff, and refreshes. Never rejects. */
     syncNow: () => Promise<void>;
     /** Starts the timers for retries and expiries. */
@@ -91,7 +90,6 @@ export async function openMemberSync(options: MemberSyncOptions): Promise<Member
     updateView();
 
     return {
-        memberId: credentials.memberId,
         token: credentials.token,
         api,
         async callApi(routeName, input, idempotencyKey) {

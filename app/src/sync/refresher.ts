@@ -1,3 +1,4 @@
+import type { RefreshScope } from '@ambocard/core';
 import type { ApiClient } from '../api/apiClient.ts';
 import { createLogger } from '../runtime/logger.ts';
 import type { SyncStatusState } from '../store/syncStatusStore.ts';
@@ -12,7 +13,7 @@ const log = createLogger('refresh');
 
 export interface Refresher {
     /** Brings the cache up to date. Never rejects: a failure sets `retryTime`. */
-    refreshCache: () => Promise<void>;
+    refreshCache: (scope?: RefreshScope) => Promise<void>;
     retryTime: DueTimeStore;
 }
 
@@ -27,6 +28,7 @@ export function createRefresher({ api, cache, canSend, onStateChange }: Refreshe
     const refreshRelations = createRelationRefresh(api, cache);
     const retryTime = createDueTimeStore();
     let failureCount = 0;
+    let isFullRefreshDue = false;
 
     async function refreshEntry<Name extends keyof CacheState>(
         name: Name,
@@ -41,7 +43,15 @@ export function createRefresher({ api, cache, canSend, onStateChange }: Refreshe
         }
     }
 
-    async function refreshCache(): Promise<void> {
+    function refreshOwnRecords(): Promise<void>[] {
+        return [
+            refreshEntry('profile', () => api.callApi('getProfile', {})),
+            refreshEntry('invites', async () => (await api.callApi('listInvites', {})).invites),
+            refreshEntry('trustShares', async () => (await api.callApi('listTrustShares', {})).trustShares),
+        ];
+    }
+
+    const requestRun = coalesceCalls(async () => {
         retryTime.setState(null);
 
         if (!canSend()) {
@@ -53,12 +63,10 @@ export function createRefresher({ api, cache, canSend, onStateChange }: Refreshe
         // An attempt that was skipped while offline says nothing about the server.
         onStateChange({ hasRefreshFailed: failureCount > 0 });
 
-        const results = await Promise.allSettled([
-            refreshEntry('profile', () => api.callApi('getProfile', {})),
-            refreshRelations(),
-            refreshEntry('invites', async () => (await api.callApi('listInvites', {})).invites),
-            refreshEntry('trustShares', async () => (await api.callApi('listTrustShares', {})).trustShares),
-        ]);
+        const ownRecordRefreshes = isFullRefreshDue || failureCount > 0 ? refreshOwnRecords() : [];
+        isFullRefreshDue = false;
+
+        const results = await Promise.allSettled([...ownRecordRefreshes, refreshRelations()]);
         const failure = results.find((result) => result.status === 'rejected');
         failureCount = failure ? failureCount + 1 : 0;
 
@@ -68,7 +76,14 @@ export function createRefresher({ api, cache, canSend, onStateChange }: Refreshe
         }
 
         onStateChange({ hasRefreshFailed: failureCount > 0 });
-    }
+    });
 
-    return { refreshCache: coalesceCalls(refreshCache), retryTime };
+    return {
+        refreshCache(scope = 'all') {
+            isFullRefreshDue ||= scope === 'all';
+
+            return requestRun();
+        },
+        retryTime,
+    };
 }

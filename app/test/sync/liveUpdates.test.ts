@@ -35,6 +35,16 @@ test('answers the rest of a burst with one later refresh', async () => {
     expect(onRefresh).toHaveBeenCalledTimes(2);
 });
 
+test('refreshes everything when any event of a burst says so', async () => {
+    const { sendEvent, onRefresh } = subscribeToOpenStream();
+
+    sendEvent('all');
+    sendEvent('relations');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(onRefresh.mock.calls).toEqual([['all']]);
+});
+
 test('closes the stream on unsubscribe', () => {
     const { connection, unsubscribe } = subscribeToOpenStream();
 

@@ -5,6 +5,9 @@ import type { RouteTable } from './routeDefinition.ts';
 export const LANGUAGES = ['en', 'sv'] as const;
 export const REFRESH_EVENT_NAME = 'refresh';
 
+/** The `data` of a refresh event. An installed app reads a scope that it does not know as `all`. */
+export const refreshEventSchema = z.object({ scope: z.enum(['all', 'relations']).catch('all') });
+
 /** The `data` of a push message. `refresh` is a background message; the other kinds are visible. */
 export const pushDataSchema = z.discriminatedUnion('kind', [
     z.object({ kind: z.literal('refresh') }),
@@ -12,6 +15,7 @@ export const pushDataSchema = z.discriminatedUnion('kind', [
 ]);
 
 export type Language = (typeof LANGUAGES)[number];
+export type RefreshScope = z.infer<typeof refreshEventSchema>['scope'];
 export type PushData = z.infer<typeof pushDataSchema>;
 
 export const notificationRoutes = {

@@ -58,6 +58,15 @@ describe('a refresh event', () => {
         await stream.waitForEventCount(1);
     });
 
+    test("tells a card's holder that only the relations changed", async () => {
+        const { requester, recipient, requesterCard } = await api.createActiveRelation();
+        const stream = await openStream(recipient);
+
+        await requester.editField(requesterCard.fields[0], { value: '+46701740699' });
+
+        await expect.poll(stream.getText, POLL_OPTIONS).toContain('data: {"scope":"relations"}');
+    });
+
     test('does not reach a counterpart when an unshared field changes', async () => {
         const { requester, recipient } = await api.createActiveRelation();
         const unusedCard = await requester.createCard();

@@ -44,12 +44,14 @@ export function startChangeListener(
     streams: EventStreams
 ): Promise<PersistentConnection> {
     async function refreshAudience({ memberIds, cardHolders }: Audience): Promise<void> {
-        streams.refreshMembers(memberIds);
+        streams.refreshMembers(memberIds, 'all');
 
         if (cardHolders && !streams.isEmpty) {
-            streams.refreshMembers(
-                await database.runTransaction((transaction) => listCardHolderIds(transaction, cardHolders))
+            const holderIds = await database.runTransaction((transaction) =>
+                listCardHolderIds(transaction, cardHolders)
             );
+
+            streams.refreshMembers(holderIds, 'relations');
         }
     }
 

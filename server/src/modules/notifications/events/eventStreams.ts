@@ -1,4 +1,4 @@
-import { LIMITS } from '@ambocard/core';
+import { LIMITS, type RefreshScope } from '@ambocard/core';
 
 /** Several per session, because a phone that changes networks leaves its previous connection open. */
 export const MAX_STREAMS_PER_MEMBER = LIMITS.sessionsPerMember * 5;
@@ -9,7 +9,7 @@ export interface SessionKey {
 }
 
 export interface EventStream extends SessionKey {
-    sendRefresh: () => void;
+    sendRefresh: (scope: RefreshScope) => void;
     close: () => void;
 }
 
@@ -41,21 +41,21 @@ export class EventStreams {
         }
     }
 
-    refreshMembers(memberIds: Iterable<string>): void {
+    refreshMembers(memberIds: Iterable<string>, scope: RefreshScope): void {
         for (const memberId of memberIds) {
-            this.#listStreams(memberId).forEach((stream) => stream.sendRefresh());
+            this.#listStreams(memberId).forEach((stream) => stream.sendRefresh(scope));
         }
     }
 
     refreshAllMembers(): void {
-        this.refreshMembers(this.#streamsByMemberId.keys());
+        this.refreshMembers(this.#streamsByMemberId.keys(), 'all');
     }
 
     /** The last event makes the app call the API at once, where a 401 tells it that the session has ended. */
     closeSessionStreams({ memberId, sessionId }: SessionKey): void {
         for (const stream of this.#listStreams(memberId)) {
             if (stream.sessionId === sessionId) {
-                stream.sendRefresh();
+                stream.sendRefresh('all');
                 stream.close();
             }
         }

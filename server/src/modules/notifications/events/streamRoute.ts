@@ -17,10 +17,10 @@ function openStream(reply: FastifyReply, session: SessionKey): EventStream {
 
     return {
         ...session,
-        sendRefresh() {
+        sendRefresh(scope) {
             // A client that has stopped reading already has an event waiting, so its buffer need not grow.
             if (reply.sse.isConnected && !reply.raw.writableNeedDrain) {
-                void reply.sse.send({ event: REFRESH_EVENT_NAME, data: {} });
+                void reply.sse.send({ event: REFRESH_EVENT_NAME, data: { scope } });
             }
         },
         close: () => reply.sse.close(),
