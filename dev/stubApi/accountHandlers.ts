@@ -100,8 +100,8 @@ export function createAccountHandlers(account: StubAccount): StubHandlers {
         ...createCodeHandlers(account),
         listEidCountries: () => ({
             countries: [
-                { country: 'SE', eidName: 'BankID', browserMode: 'webview' },
-                { country: 'DK', eidName: 'MitID', browserMode: 'system' },
+                { country: 'SE', eidName: 'BankID', browserMode: 'webview', appSwitchPrefixes: ['bankid:'] },
+                { country: 'DK', eidName: 'MitID', browserMode: 'system', appSwitchPrefixes: [] },
             ],
         }),
         createSession: () => createCredentials(account),

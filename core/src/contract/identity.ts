@@ -3,13 +3,18 @@ import { MAX_LENGTHS } from './limits.ts';
 import { countrySchema, createTextSchema, idParamsSchema, idSchema, timestampSchema } from './primitives.ts';
 import type { RouteTable } from './routeDefinition.ts';
 
-/** The values of the `error` parameter on the app link that ends a verification. */
+/** The app link at which every verification ends. A request cannot name another. */
+export const RESULT_LINK_URL = 'ambocard://verified';
+
+/** The values of the `error` parameter on RESULT_LINK_URL. */
 export const VERIFICATION_ERRORS = ['cancelled', 'failed', 'provider_unavailable', 'underage', 'suspended'] as const;
 
 export const eidCountrySchema = z.object({
     country: countrySchema,
     eidName: z.string(),
     browserMode: z.enum(['webview', 'system']),
+    /** A page in the WebView can open another app only with a URL that starts with one of these. */
+    appSwitchPrefixes: z.array(z.string()),
 });
 
 export const sessionSchema = z.object({

@@ -1,5 +1,5 @@
 import { eidProviderSchema, type EidProvider } from '@ambocard/server/modules/identity/providerSchema.ts';
-import { DEFAULT_APP_REDIRECT_URL, type IdentitySettings } from '@ambocard/server/modules/identity/settings.ts';
+import type { IdentitySettings } from '@ambocard/server/modules/identity/settings.ts';
 import type { AccountClaims } from 'oidc-provider';
 import { TEST_LOGINS, type TestIdentity } from '../testLogins.ts';
 
@@ -30,7 +30,6 @@ export function createDevIdentitySettings(issuer: string): IdentitySettings {
 
     return {
         subjectHashKey: 'development-only-subject-hash-key',
-        appRedirectUrl: DEFAULT_APP_REDIRECT_URL,
         providers: [...countries].map((country) => createDevEidProvider(issuer, country)),
         allowsInsecureHttp: true,
     };

@@ -1,13 +1,12 @@
 import { useRef, type ReactElement } from 'react';
 import type { NativeSyntheticEvent } from 'react-native';
 import { WebView } from 'react-native-webview';
-import type { BrowserOutcome } from './eidBrowser.ts';
+import type { BrowserOutcome, BrowserRequest } from './eidBrowser.ts';
 import type { VerificationFailure } from './idVerifier.ts';
 import { parseResultLink } from './resultLink.ts';
 import { getAppSwitchUrl, isAllowedPageUrl } from './webViewUrls.ts';
 
-export interface WebViewRequest {
-    startUrl: string;
+export interface WebViewRequest extends BrowserRequest {
     /** Can be called several times. Only the first call counts. */
     onOutcome: (outcome: BrowserOutcome) => void;
 }
@@ -16,7 +15,7 @@ interface EidWebViewProps extends WebViewRequest {
     onAppSwitch: (url: string) => void;
 }
 
-export function EidWebView({ startUrl, onOutcome, onAppSwitch }: EidWebViewProps): ReactElement {
+export function EidWebView({ startUrl, appSwitchPrefixes, onOutcome, onAppSwitch }: EidWebViewProps): ReactElement {
     // The library's default type argument, undefined, reduces the props to `never`.
     const webViewRef = useRef<WebView<object>>(null);
 
@@ -30,7 +29,7 @@ export function EidWebView({ startUrl, onOutcome, onAppSwitch }: EidWebViewProps
 
     function handleLoadRequest({ url }: { url: string }): boolean {
         const resultLink = parseResultLink(url);
-        const appSwitchUrl = getAppSwitchUrl(url);
+        const appSwitchUrl = getAppSwitchUrl(url, appSwitchPrefixes);
 
         if (resultLink) {
             onOutcome({ status: 'redirected', resultLink });

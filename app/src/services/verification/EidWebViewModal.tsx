@@ -10,12 +10,12 @@ import { spacing } from '../../theme/tokens.ts';
 import type { Links } from '../links/links.ts';
 import { EidWebView, type WebViewRequest } from './EidWebView.tsx';
 
-export function EidWebViewModal({ links, startUrl, onOutcome }: WebViewRequest & { links: Links }): ReactElement {
+export function EidWebViewModal({ links, ...request }: WebViewRequest & { links: Links }): ReactElement {
     const { t } = useTranslation(['welcome', 'common']);
     const [isAppMissing, setIsAppMissing] = useState(false);
 
     function cancelVerification(): void {
-        onOutcome({ status: 'failed', failure: 'cancelled' });
+        request.onOutcome({ status: 'failed', failure: 'cancelled' });
     }
 
     function openEidApp(url: string): void {
@@ -37,7 +37,7 @@ export function EidWebViewModal({ links, startUrl, onOutcome }: WebViewRequest &
                         <Banner tone="warning" title={t('appMissing.title')} message={t('appMissing.message')} />
                     )}
                 </View>
-                <EidWebView startUrl={startUrl} onOutcome={onOutcome} onAppSwitch={openEidApp} />
+                <EidWebView {...request} onAppSwitch={openEidApp} />
             </ScreenFrame>
         </Modal>
     );

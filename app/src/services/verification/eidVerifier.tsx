@@ -4,7 +4,7 @@ import { createTaskQueue } from '../../sync/concurrency.ts';
 import type { Links } from '../links/links.ts';
 import type { Services } from '../services.ts';
 import type { Unsubscribe } from '../unsubscribe.ts';
-import type { BrowserOutcome, EidBrowser } from './eidBrowser.ts';
+import type { BrowserOutcome, BrowserRequest, EidBrowser } from './eidBrowser.ts';
 import type { IdVerifier, VerificationResult } from './idVerifier.ts';
 import { parseResultLink, type ResultLink } from './resultLink.ts';
 import { settleSessionRequest } from './sessionRequest.ts';
@@ -15,7 +15,12 @@ import { createWebViewBrowser } from './webViewBrowser.tsx';
 type Dependencies = Pick<Services, 'config' | 'cryptography' | 'deviceInfo' | 'fetch' | 'links' | 'secureStorage'>;
 
 /** An eID app can return to the default browser instead of `browser`. The result then arrives as an app link. */
-function waitForOutcome(browser: EidBrowser, links: Links, startUrl: string, state: string): Promise<BrowserOutcome> {
+function waitForOutcome(
+    browser: EidBrowser,
+    links: Links,
+    request: BrowserRequest,
+    state: string
+): Promise<BrowserOutcome> {
     let unsubscribe: Unsubscribe;
 
     const outcome = new Promise<BrowserOutcome>((resolve, reject) => {
@@ -28,7 +33,7 @@ function waitForOutcome(browser: EidBrowser, links: Links, startUrl: string, sta
             }
         });
 
-        browser.open(startUrl).then(resolve, reject);
+        browser.open(request).then(resolve, reject);
     });
 
     return outcome.finally(() => unsubscribe());
@@ -64,14 +69,19 @@ export function createEidVerifier(dependencies: Dependencies): IdVerifier {
         return settleSessionRequest(callApi('createSession', { body }));
     }
 
-    async function runVerification({ country, browserMode }: EidCountry): Promise<VerificationResult> {
+    async function runVerification({
+        country,
+        browserMode,
+        appSwitchPrefixes,
+    }: EidCountry): Promise<VerificationResult> {
         const attempt = createAttempt(cryptography);
         await writeAttempt(secureStorage, attempt);
 
         const codeChallenge = await createCodeChallenge(cryptography, attempt.codeVerifier);
         const query = { country, codeChallenge, state: attempt.state };
         const startUrl = config.apiUrl + buildRouteUrl('startVerification', { query });
-        const outcome = await waitForOutcome(browsers[browserMode], links, startUrl, attempt.state);
+        const request = { startUrl, appSwitchPrefixes };
+        const outcome = await waitForOutcome(browsers[browserMode], links, request, attempt.state);
 
         if (outcome.status !== 'redirected') {
             // The attempt stays stored, because a browser in the background can still deliver its result.

@@ -1,6 +1,4 @@
-import { VERIFICATION_ERRORS, type VerificationError } from '@ambocard/core';
-
-export const RESULT_LINK_URL = 'ambocard://verified';
+import { RESULT_LINK_URL, VERIFICATION_ERRORS, type VerificationError } from '@ambocard/core';
 
 export type ResultLink = { state: string | null } & ({ exchangeCode: string } | { error: VerificationError });
 

@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { Links } from '../links/links.ts';
-import type { BrowserOutcome, EidBrowser } from './eidBrowser.ts';
+import type { BrowserOutcome, BrowserRequest, EidBrowser } from './eidBrowser.ts';
 import type { WebViewRequest } from './EidWebView.tsx';
 import { EidWebViewModal } from './EidWebViewModal.tsx';
 
@@ -12,9 +12,9 @@ export function createWebViewBrowser(links: Links): EidBrowser & { BrowserModal:
         store.setState({ request: null });
     }
 
-    function open(startUrl: string): Promise<BrowserOutcome> {
+    function open(request: BrowserRequest): Promise<BrowserOutcome> {
         const outcome = new Promise<BrowserOutcome>((resolve) => {
-            store.setState({ request: { startUrl, onOutcome: resolve } });
+            store.setState({ request: { ...request, onOutcome: resolve } });
         });
 
         return outcome.finally(close);

@@ -1,17 +1,14 @@
-/** The only URLs that a page may open in another app. An eID whose app is not listed needs browserMode `system`. */
-const APP_SWITCH_PREFIXES = ['bankid:', 'https://app.bankid.com/', 'frejaeid:'];
-
 /** The `about:` URLs are those of a frame without a source. */
 const PAGE_PREFIXES = ['https://', 'about:blank', 'about:srcdoc'];
 
 const INTENT_URL = /^intent:([^#]*)#Intent;(?:.*;)?scheme=([^;]+);.*$/;
 
 /** Returns the URL that opens an eID's app, or null when `url` is not an allowed app switch. */
-export function getAppSwitchUrl(url: string): string | null {
+export function getAppSwitchUrl(url: string, appSwitchPrefixes: string[]): string | null {
     // Linking.openURL does not parse Android's intent: syntax, so the URL that it wraps is rebuilt without its extras.
     const targetUrl = url.replace(INTENT_URL, '$2:$1');
 
-    return APP_SWITCH_PREFIXES.some((prefix) => targetUrl.startsWith(prefix)) ? targetUrl : null;
+    return appSwitchPrefixes.some((prefix) => targetUrl.startsWith(prefix)) ? targetUrl : null;
 }
 
 /** An http page is allowed only when `startUrl` uses http, which only the development configuration accepts. */

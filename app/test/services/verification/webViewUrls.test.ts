@@ -1,14 +1,16 @@
 import { getAppSwitchUrl, isAllowedPageUrl } from '../../../src/services/verification/webViewUrls.ts';
 
 describe('getAppSwitchUrl', () => {
+    const prefixes = ['bankid:', 'https://app.bankid.com/'];
+
     test.each(['bankid:///?autostarttoken=1', 'https://app.bankid.com/?autostarttoken=1'])('allows %s', (url) => {
-        expect(getAppSwitchUrl(url)).toBe(url);
+        expect(getAppSwitchUrl(url, prefixes)).toBe(url);
     });
 
     test('unwraps an intent URL and drops its extras', () => {
         const url = 'intent:///?autostarttoken=1#Intent;package=com.bankid.bus;scheme=bankid;S.extra=1;end';
 
-        expect(getAppSwitchUrl(url)).toBe('bankid:///?autostarttoken=1');
+        expect(getAppSwitchUrl(url, prefixes)).toBe('bankid:///?autostarttoken=1');
     });
 
     test.each([
@@ -17,7 +19,7 @@ describe('getAppSwitchUrl', () => {
         ['an intent URL without a scheme', 'intent:#Intent;component=com.example/.Main;end'],
         ['a host that only starts like a listed one', 'https://app.bankid.com.example/'],
     ])('refuses %s', (_description, url) => {
-        expect(getAppSwitchUrl(url)).toBeNull();
+        expect(getAppSwitchUrl(url, prefixes)).toBeNull();
     });
 });
 

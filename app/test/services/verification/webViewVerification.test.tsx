@@ -6,7 +6,7 @@ import { emitWebViewEvent, findWebViewUrl, goBack, queryWebView, requestLoad } f
 
 jest.mock('react-native-webview', () => jest.requireActual('./webViewDouble.tsx'));
 
-const SWEDEN = { country: 'SE', eidName: 'BankID', browserMode: 'webview' };
+const SWEDEN = { country: 'SE', eidName: 'BankID', browserMode: 'webview', appSwitchPrefixes: ['bankid:'] };
 const APP_SWITCH_URL = 'bankid:///?autostarttoken=1';
 
 async function startVerification() {

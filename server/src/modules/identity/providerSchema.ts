@@ -35,10 +35,19 @@ const clientAuthenticationSchema = z.discriminatedUnion('method', [
     }),
 ]);
 
+/** The slash after the host keeps the prefix from matching a longer host name. */
+const appSwitchPrefixSchema = z
+    .string()
+    .regex(
+        /^(?:(?!https?:)[a-z][a-z\d+.-]*:|https:\/\/[^/]+\/)/,
+        'Must start with a custom scheme and a colon, or with https://HOST/'
+    );
+
 export const eidProviderSchema = z.strictObject({
     country: eidCountrySchema.shape.country,
     eidName: textSchema,
     browserMode: eidCountrySchema.shape.browserMode.default('webview'),
+    appSwitchPrefixes: z.array(appSwitchPrefixSchema).default([]),
     issuer: z.url(),
     clientId: textSchema,
     clientAuthentication: clientAuthenticationSchema,

@@ -1,4 +1,4 @@
-import { buildRouteUrl } from '@ambocard/core';
+import { buildRouteUrl, eidCountrySchema } from '@ambocard/core';
 import type { FastifyInstance } from 'fastify';
 import { runPublicRequest } from '../../http/requestTransaction.ts';
 import { addReadRoute, addRoute, addWriteRoute } from '../../http/routing.ts';
@@ -15,7 +15,8 @@ export function getRedirectUri(publicUrl: string): string {
 }
 
 function addProviderRoutes(server: FastifyInstance, providers: EidProvider[]): void {
-    const countries = providers.map(({ country, eidName, browserMode }) => ({ country, eidName, browserMode }));
+    // Parsing drops every setting that the schema does not list.
+    const countries = providers.map((provider) => eidCountrySchema.parse(provider));
 
     addRoute(server, 'listEidCountries', () => Promise.resolve({ countries }));
 
@@ -28,9 +29,10 @@ function addProviderRoutes(server: FastifyInstance, providers: EidProvider[]): v
 }
 
 function addVerificationRoutes(server: FastifyInstance, publicUrl: string, settings: IdentitySettings): void {
-    const options = { redirectUri: getRedirectUri(publicUrl), allowsInsecureHttp: settings.allowsInsecureHttp };
-    const relyingParties = settings.providers.map((provider) => createRelyingParty(provider, options));
-    const context = { database: server.database, log: server.log, settings, relyingParties };
+    const { subjectHashKey, providers, allowsInsecureHttp } = settings;
+    const options = { redirectUri: getRedirectUri(publicUrl), allowsInsecureHttp };
+    const relyingParties = providers.map((provider) => createRelyingParty(provider, options));
+    const context = { database: server.database, log: server.log, subjectHashKey, relyingParties };
     const countStart = createStartLimiter();
 
     addRoute(server, 'startVerification', async (request, reply) => {

@@ -2,16 +2,12 @@ import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 import { providersFileSchema, type EidProvider } from './providerSchema.ts';
 
-export const DEFAULT_APP_REDIRECT_URL = 'ambocard://verified';
-
 const MIN_KEY_LENGTH = 32;
 const MIN_DISTINCT_KEY_CHARACTERS = 10;
 
 export interface IdentitySettings {
     /** The HMAC key of subject hashes. It stays outside the database, because national numbers can be enumerated. */
     subjectHashKey: string;
-    /** The app link at which every verification ends. A request cannot name another. */
-    appRedirectUrl: string;
     providers: EidProvider[];
     /** For a provider on the developer's own machine. No environment variable sets it. */
     allowsInsecureHttp: boolean;
@@ -24,9 +20,6 @@ function isStrongKey(key: string): boolean {
 export const identityEnvironmentSchema = z.object({
     SUBJECT_HASH_KEY: z.string().refine(isStrongKey, `Must have at least ${MIN_KEY_LENGTH} random characters`),
     EID_PROVIDERS_FILE: z.string().min(1),
-    APP_REDIRECT_URL: z
-        .url({ protocol: /^(?!http$)/, error: "Must be a URL with the app's scheme or https" })
-        .default(DEFAULT_APP_REDIRECT_URL),
 });
 
 async function readProvidersFile(filePath: string): Promise<unknown> {
@@ -55,7 +48,6 @@ export async function loadIdentitySettings(
 
     return {
         subjectHashKey: environment.SUBJECT_HASH_KEY,
-        appRedirectUrl: environment.APP_REDIRECT_URL,
         providers: providers.data,
         allowsInsecureHttp: false,
     };

@@ -1,4 +1,4 @@
-import type { ParsedRouteInput, VerificationError } from '@ambocard/core';
+import { RESULT_LINK_URL, type ParsedRouteInput, type VerificationError } from '@ambocard/core';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { FastifyBaseLogger } from 'fastify';
@@ -11,7 +11,6 @@ import { generateFlowSecrets } from './authorizationCodeFlow.ts';
 import { readIdentity } from './claims.ts';
 import type { RelyingParty } from './relyingParty.ts';
 import { createSession, type SessionCredentials } from './sessionService.ts';
-import type { IdentitySettings } from './settings.ts';
 import { saveVerifiedMember } from './signIn.ts';
 import { VerificationFailure } from './verificationFailure.ts';
 import { consumeAttempt, consumeExchangeCode, insertAttempt, insertExchangeCode } from './verificationQueries.ts';
@@ -23,7 +22,7 @@ const EXCHANGE_CODE_LIFETIME_SECONDS = 60;
 export interface VerificationContext {
     database: Database;
     log: FastifyBaseLogger;
-    settings: IdentitySettings;
+    subjectHashKey: string;
     relyingParties: RelyingParty[];
 }
 
@@ -39,11 +38,11 @@ function getRelyingParty({ relyingParties }: VerificationContext, country: strin
     return relyingParty;
 }
 
-function buildAppLink({ settings }: VerificationContext, appState: string | undefined, outcome: Outcome): URL {
-    const appLink = new URL(settings.appRedirectUrl);
-    appLink.search = new URLSearchParams({ ...(appState && { state: appState }), ...outcome }).toString();
+function buildResultLink(appState: string | undefined, outcome: Outcome): URL {
+    const resultLink = new URL(RESULT_LINK_URL);
+    resultLink.search = new URLSearchParams({ ...(appState && { state: appState }), ...outcome }).toString();
 
-    return appLink;
+    return resultLink;
 }
 
 /** An unexpected error also ends at the app link, because an error response would leave the person in the browser. */
@@ -77,7 +76,7 @@ export async function startVerification(
 
         return authorizationUrl;
     } catch (error) {
-        return buildAppLink(context, appState, reportFailure(context, country, error));
+        return buildResultLink(appState, reportFailure(context, country, error));
     }
 }
 
@@ -95,7 +94,7 @@ async function issueExchangeCode(
 
 /** Handles the provider's callback, and returns the app link with an exchange code or an error. */
 export async function completeVerification(context: VerificationContext, parameters: URLSearchParams): Promise<URL> {
-    const { database, settings } = context;
+    const { database, subjectHashKey } = context;
     const state = parameters.get('state') ?? '';
     const attempt = await database.runTransaction((transaction) => consumeAttempt(transaction, hashToken(state)));
 
@@ -108,14 +107,14 @@ export async function completeVerification(context: VerificationContext, paramet
         const claims = await relyingParty.fetchClaims({ ...attempt, state }, parameters);
         const identity = readIdentity(claims, relyingParty.provider);
         const code = await database.runTransaction(async (transaction) => {
-            const memberId = await saveVerifiedMember(transaction, settings.subjectHashKey, identity);
+            const memberId = await saveVerifiedMember(transaction, subjectHashKey, identity);
 
             return issueExchangeCode(transaction, memberId, attempt.appCodeChallenge);
         });
 
-        return buildAppLink(context, attempt.appState, { code });
+        return buildResultLink(attempt.appState, { code });
     } catch (error) {
-        return buildAppLink(context, attempt?.appState, reportFailure(context, attempt?.country, error));
+        return buildResultLink(attempt?.appState, reportFailure(context, attempt?.country, error));
     }
 }
 

@@ -10,12 +10,14 @@ const api = setUpTestApi();
 const PERSON = { accountId: '199205132389', acr: 'high' };
 
 describe('a verification', () => {
-    test('lists the configured countries without their settings', async () => {
-        const eid = await startTestEid(api, { settings: { browserMode: 'system' } });
+    test('lists the configured countries with only the settings that the app needs', async () => {
+        const eid = await startTestEid(api, { settings: { appSwitchPrefixes: ['eid:'] } });
 
         const { countries } = await createApiClient(eid.server).call('listEidCountries');
 
-        expect(countries).toEqual([{ country: 'SE', eidName: 'Test eID', browserMode: 'system' }]);
+        expect(countries).toEqual([
+            { country: 'SE', eidName: 'Test eID', browserMode: 'webview', appSwitchPrefixes: ['eid:'] },
+        ]);
     });
 
     test('creates an account with the verified name, birth date and country', async () => {
