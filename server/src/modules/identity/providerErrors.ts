@@ -11,7 +11,8 @@ function isOutage(error: Error): boolean {
     }
 
     if (error instanceof ClientError) {
-        return error.code === 'OAUTH_TIMEOUT' || (error.cause instanceof Response && error.cause.status >= 500);
+        // The cause is the response when it is not an OAuth response at all, such as a maintenance page.
+        return error.code === 'OAUTH_TIMEOUT' || error.cause instanceof Response;
     }
 
     // fetch reports a network error as a TypeError with a cause.

@@ -23,6 +23,14 @@ test('a start ends with provider_unavailable when the provider refuses connectio
     expect(location.href).toBe(`ambocard://verified?state=${state}&error=provider_unavailable`);
 });
 
+test('a start ends with provider_unavailable when the provider serves a maintenance page', async () => {
+    const eid = await startTestEid(api, { middleware: (context) => (context.body = '<h1>Back soon</h1>') });
+
+    const { location } = await eid.startVerification();
+
+    expect(location.searchParams.get('error')).toBe('provider_unavailable');
+});
+
 test('a start ends with provider_unavailable for a country without a provider', async () => {
     const eid = await startTestEid(api);
 
@@ -39,6 +47,13 @@ test.each(['/token', '/jwks', '/me'])(
         expect(await eid.verifyPerson()).toMatchObject({ error: 'provider_unavailable' });
     }
 );
+
+test('a callback ends with provider_unavailable when the token request times out', async () => {
+    const noResponse = new Promise(() => {});
+    const eid = await startTestEid(api, { middleware: ({ path }, next) => (path === '/token' ? noResponse : next()) });
+
+    expect(await eid.verifyPerson()).toMatchObject({ error: 'provider_unavailable' });
+});
 
 test("a server that starts during one provider's outage verifies people of another country", async () => {
     const sweden = await startTestEid(api);
