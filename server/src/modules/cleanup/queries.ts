@@ -1,7 +1,8 @@
-import { IDEMPOTENCY_KEY_RETENTION_DAYS } from '@ambocard/core';
+import { IDEMPOTENCY_KEY_RETENTION_DAYS, SUBJECT_RETENTION_MONTHS } from '@ambocard/core';
 import { sql } from 'kysely';
 import { NOW } from '../../database/expressions.ts';
 import type { Transaction } from '../../database/transaction.ts';
+import { SESSION_EXPIRY_THRESHOLD } from '../identity/sessionQueries.ts';
 
 export async function deleteExpiredPings({ db }: Transaction): Promise<void> {
     await db.deleteFrom('nearbyPing').where('visibleUntil', '<=', NOW).execute();
@@ -10,6 +11,22 @@ export async function deleteExpiredPings({ db }: Transaction): Promise<void> {
 /** The limit on failed lookups counts the last hour. */
 export async function deleteExpiredCodeLookups({ db }: Transaction): Promise<void> {
     await sql`delete from failed_code_lookup where failed_at <= now() - interval '1 hour'`.execute(db);
+}
+
+export async function deleteExpiredVerifications({ db }: Transaction): Promise<void> {
+    await db.deleteFrom('verificationAttempt').where('expiresAt', '<=', NOW).execute();
+    await db.deleteFrom('exchangeCode').where('expiresAt', '<=', NOW).execute();
+}
+
+export async function deleteExpiredSessions({ db }: Transaction): Promise<void> {
+    await db.deleteFrom('session').where('lastUsedAt', '<=', SESSION_EXPIRY_THRESHOLD).execute();
+}
+
+/** The foreign keys cascade to the ratings, blocks and reports that outlived the account. */
+export async function deleteExpiredSubjects({ db }: Transaction): Promise<void> {
+    const retentionThreshold = sql<string>`now() - make_interval(months => ${SUBJECT_RETENTION_MONTHS})`;
+
+    await db.deleteFrom('subject').where('accountDeletedAt', '<=', retentionThreshold).execute();
 }
 
 export async function deleteExpiredInvites({ db }: Transaction): Promise<void> {

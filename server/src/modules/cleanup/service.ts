@@ -1,14 +1,16 @@
 import type { Transaction } from '../../database/transaction.ts';
-import { deleteExpiredSessions, deleteExpiredSubjects, deleteExpiredVerifications } from '../identity/cleanup.ts';
 import {
     deleteExpiredCodeLookups,
     deleteExpiredIdempotencyKeys,
     deleteExpiredInvites,
     deleteExpiredPings,
+    deleteExpiredSessions,
+    deleteExpiredSubjects,
     deleteExpiredTrustShares,
+    deleteExpiredVerifications,
 } from './queries.ts';
 
-/** These rows hold positions, IP addresses and names without an account, so they are deleted soonest. */
+/** These rows hold positions, IP addresses and verification secrets, so they are deleted soonest. */
 export async function deleteExpiredTransientData(transaction: Transaction): Promise<void> {
     await deleteExpiredPings(transaction);
     await deleteExpiredCodeLookups(transaction);

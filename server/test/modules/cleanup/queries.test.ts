@@ -3,7 +3,7 @@ import {
     deleteExpiredSessions,
     deleteExpiredSubjects,
     deleteExpiredVerifications,
-} from '../../../src/modules/identity/cleanup.ts';
+} from '../../../src/modules/cleanup/queries.ts';
 import { startTestEid } from '../../support/eid/testEid.ts';
 import { setUpTestApi } from '../../support/testApi.ts';
 
