@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Transaction } from '../database/transaction.ts';
+import { deleteAccountBySubject } from '../modules/account/service.ts';
 import { listReports } from '../modules/suspension/queries.ts';
 import { reinstateSubject, suspendSubject } from '../modules/suspension/service.ts';
 import { formatReports } from './reportFormatting.ts';
@@ -9,7 +10,8 @@ const DEFAULT_REPORT_COUNT = 50;
 const USAGE = `Usage:
   npm run admin -- reports [COUNT]         List the newest reports, ${DEFAULT_REPORT_COUNT} by default
   npm run admin -- suspend SUBJECT_ID      Suspend a person. "reports" shows their subject ID
-  npm run admin -- reinstate SUBJECT_ID    Let a suspended person sign in again`;
+  npm run admin -- reinstate SUBJECT_ID    Let a suspended person sign in again
+  npm run admin -- delete SUBJECT_ID       Delete a person's account permanently. A suspension stays`;
 
 const reportCountSchema = z.coerce.number().pipe(z.int32().positive()).default(DEFAULT_REPORT_COUNT);
 
@@ -35,14 +37,14 @@ function createReportsAction(argument: string | undefined): AdminAction {
 function createSubjectAction(
     argument: string | undefined,
     changeSubject: (transaction: Transaction, subjectId: string) => Promise<void>,
-    resultVerb: string
+    resultPrefix: string
 ): AdminAction {
     const subjectId = parseArgument(z.guid(), argument, 'SUBJECT_ID must be a UUID.');
 
     return async (transaction) => {
         await changeSubject(transaction, subjectId);
 
-        return `${resultVerb} subject ${subjectId}.`;
+        return `${resultPrefix} subject ${subjectId}.`;
     };
 }
 
@@ -58,6 +60,8 @@ export function parseAdminAction([command, argument, ...extraArguments]: string[
             return createSubjectAction(argument, suspendSubject, 'Suspended');
         case 'reinstate':
             return createSubjectAction(argument, reinstateSubject, 'Reinstated');
+        case 'delete':
+            return createSubjectAction(argument, deleteAccountBySubject, 'Deleted the account of');
         default:
             throw new Error(USAGE);
     }

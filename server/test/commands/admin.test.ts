@@ -59,11 +59,24 @@ test('lists a reinstated subject as not suspended', async () => {
     expect(await runAction('reports', '1')).toContain('not suspended');
 });
 
+test('deletes the account of a suspended member, who stays suspended', async () => {
+    const { subjectId } = await createReport();
+    await runAction('suspend', subjectId);
+
+    await runAction('delete', subjectId);
+
+    expect(await runAction('reports', '1')).toMatch(/suspended since .*\nName: +\(deleted account\)/);
+});
+
+test('refuses to delete the account of an unknown subject', async () => {
+    await expect(runAction('delete', randomUUID())).rejects.toThrow('No account has subjectId=');
+});
+
 test('refuses to suspend an unknown subject', async () => {
     await expect(runAction('suspend', randomUUID())).rejects.toThrow('No subject has subjectId=');
 });
 
-test.each(['', 'delete', 'suspend', 'suspend Jonas', 'reports 0', 'reports 1 2'])(
+test.each(['', 'unknown', 'suspend', 'suspend Jonas', 'reports 0', 'reports 1 2'])(
     'answers the arguments "%s" with the usage',
     (commandLine) => {
         expect(() => parseAdminAction(commandLine.split(' '))).toThrow('Usage:');

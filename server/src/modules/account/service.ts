@@ -1,6 +1,8 @@
 import { exportedRelationSchema, type AccountExport } from '@ambocard/core';
-import type { MemberTransaction, SessionTransaction } from '../../database/transaction.ts';
+import { assumeMember } from '../../database/database.ts';
+import type { MemberTransaction, SessionTransaction, Transaction } from '../../database/transaction.ts';
 import { listSessions } from '../identity/sessionService.ts';
+import { findMemberIdBySubject } from '../members/queries.ts';
 import { getOwnMember, lockOwnMember } from '../members/service.ts';
 import { enqueueChangeNotification } from '../notifications/enqueue.ts';
 import { getProfile } from '../profile/service.ts';
@@ -49,4 +51,15 @@ export async function deleteAccount(transaction: MemberTransaction): Promise<voi
 
     // Past relations lose the name too. The counterparts of open relations got their push from endAllRelations.
     await enqueueChangeNotification(transaction, listCounterpartIds(relations), null);
+}
+
+/** For the operator, on behalf of a suspended member, who cannot sign in to delete their own account. */
+export async function deleteAccountBySubject(transaction: Transaction, subjectId: string): Promise<void> {
+    const memberId = await findMemberIdBySubject(transaction, subjectId);
+
+    if (memberId === null) {
+        throw new Error(`No account has subjectId=${subjectId}`);
+    }
+
+    await deleteAccount(await assumeMember(transaction, memberId));
 }

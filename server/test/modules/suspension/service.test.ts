@@ -54,12 +54,12 @@ describe('a suspension', () => {
     });
 
     test('revokes the trust shares', async () => {
-        const member = await api.createMember();
+        const [member, viewer] = await Promise.all([api.createMember(), api.createMember()]);
         const { code } = await member.call('createTrustShare', { body: { durationHours: 24 } });
 
         await suspendMember(member);
 
-        await expectProblem(member.call('getTrustSummary', { params: { code } }), 'trust_summary_unavailable');
+        await expectProblem(viewer.call('getTrustSummary', { params: { code } }), 'trust_summary_unavailable');
     });
 
     test('ends Nearby visibility', async () => {
