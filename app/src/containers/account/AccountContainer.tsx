@@ -4,9 +4,8 @@ import { Icon } from '../../components/atoms/Icon.tsx';
 import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
 import { SectionHeader } from '../../components/molecules/SectionHeader.tsx';
 import { SettingsRow } from '../../components/molecules/SettingsRow.tsx';
-import { useRuntime } from '../../runtime/useRuntime.ts';
+import { usePublicPage } from '../../runtime/usePublicPage.ts';
 import { canAccessContacts } from '../../services/contacts/addressBook.ts';
-import { useServices } from '../../services/servicesContext.ts';
 import { useContactSyncState } from '../contacts/useContactSyncState.ts';
 import { ExportDataRow } from './ExportDataRow.tsx';
 import { NotificationsRow } from './NotificationsRow.tsx';
@@ -26,14 +25,9 @@ export function AccountContainer({
     onOpenDeleteAccount,
 }: AccountContainerProps): ReactElement {
     const { t } = useTranslation(['account', 'contacts']);
-    const { config, links } = useServices();
-    const { showError } = useRuntime();
+    const openPage = usePublicPage();
     const { isEnabled, permission } = useContactSyncState();
     const externalIcon = <Icon name="openExternal" size={20} />;
-
-    function openPage(path: string): Promise<void> {
-        return links.openUrl(config.linkUrl + path).catch(showError);
-    }
 
     return (
         <ScreenFrame>

@@ -4,17 +4,11 @@ import { AppText } from '../../components/atoms/AppText.tsx';
 import { Column } from '../../components/atoms/Column.tsx';
 import { InlineAction } from '../../components/atoms/InlineAction.tsx';
 import { Row } from '../../components/atoms/Row.tsx';
-import { useRuntime } from '../../runtime/useRuntime.ts';
-import { useServices } from '../../services/servicesContext.ts';
+import { usePublicPage } from '../../runtime/usePublicPage.ts';
 
 export function LegalLinks(): ReactElement {
     const { t } = useTranslation('welcome');
-    const { config, links } = useServices();
-    const { showError } = useRuntime();
-
-    function openPage(path: string): Promise<void> {
-        return links.openUrl(config.linkUrl + path).catch(showError);
-    }
+    const openPage = usePublicPage();
 
     return (
         <Column align="center">
