@@ -5,7 +5,8 @@ import { startDevOpenIdProvider } from './openIdProvider/startDevOpenIdProvider.
 import { findFreePort } from './ports.ts';
 import { createPushRecorder } from './pushRecorder.ts';
 import { keepSeededMembersNearby } from './seed/nearbyPresence.ts';
-import { seedEmptyDatabase } from './seed/seed.ts';
+import { runSeedOnce } from './seed/runSeedOnce.ts';
+import { seedDatabase } from './seed/seed.ts';
 
 interface DevBackendOptions {
     /** A migrated database. */
@@ -34,7 +35,7 @@ export async function startDevBackend(options: DevBackendOptions): Promise<DevBa
     server.get('/dev/pushes', () => ({ messages: pushRecorder.messages }));
 
     if (isSeeded) {
-        await seedEmptyDatabase(server, databaseUrl);
+        await runSeedOnce(databaseUrl, () => seedDatabase(server, databaseUrl));
     }
 
     const stopNearbyPings = isSeeded ? await keepSeededMembersNearby(server) : undefined;

@@ -89,16 +89,8 @@ async function createMembers(server: FastifyInstance): Promise<SeedContext['memb
     return Object.fromEntries(entries) as SeedContext['members'];
 }
 
-/** Gives Maja a populated account through the real API. A database in which anyone has signed in is left as it is. */
-export async function seedEmptyDatabase(server: FastifyInstance, databaseUrl: string): Promise<void> {
-    const existingSubject = await server.database.runTransaction(({ db }) =>
-        db.selectFrom('subject').select('id').limit(1).executeTakeFirst()
-    );
-
-    if (existingSubject) {
-        return;
-    }
-
+/** Gives Maja a populated account through the real API. */
+export async function seedDatabase(server: FastifyInstance, databaseUrl: string): Promise<void> {
     const context: SeedContext = {
         members: await createMembers(server),
         raters: await Promise.all(RATERS.map((person) => createSeedMember(server, person))),
