@@ -2,6 +2,7 @@ import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { Provider, type Account, type Configuration } from 'oidc-provider';
 import { TEST_LOGINS } from '../testLogins.ts';
 import { createClaims, DEV_ASSURANCE_LEVEL } from './devClient.ts';
+import { createMemoryAdapter } from './memoryAdapter.ts';
 import { addSignInPage } from './signInPage.ts';
 
 const LIFETIME_SECONDS = 15 * 60;
@@ -17,6 +18,7 @@ export function createOpenIdProvider(issuer: string, configuration: Configuratio
     const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
     const provider = new Provider(issuer, {
         acrValues: [DEV_ASSURANCE_LEVEL],
+        adapter: createMemoryAdapter,
         claims: { profile: ['given_name', 'family_name', 'birthdate'] },
         cookies: { keys: [randomUUID()] },
         findAccount: (_context, accountId) => findTestAccount(accountId),
