@@ -96,6 +96,16 @@ describe('an existing field', () => {
         expect(await waitForRequest(app, 'putField')).toMatchObject({ body: { baseVersion: 1 } });
     });
 
+    test('is not written again when it is only added to a card', async () => {
+        const app = await openEditor(EMAIL_FIELD);
+
+        await pressControl('checkbox', 'Dating');
+        await pressButton('Save');
+
+        await waitForRequest(app, 'putCard');
+        expect(app.stub.getRequests('putField')).toEqual([]);
+    });
+
     test('offers no other category', async () => {
         await openEditor(EMAIL_FIELD);
 

@@ -2,7 +2,7 @@ import { FIELD_CATEGORIES, type FieldCategory } from '@ambocard/core';
 import type { TextInputProps } from 'react-native';
 
 /** The age field comes from the eID. */
-export type EditableCategory = Exclude<FieldCategory, 'age'>;
+type EditableCategory = Exclude<FieldCategory, 'age'>;
 
 export const EDITABLE_CATEGORIES = FIELD_CATEGORIES.filter((category) => category !== 'age');
 

@@ -21,7 +21,7 @@ interface FieldForm {
     /** The edited field as it was when the form opened. */
     field: Field | undefined;
     form: UseFormReturn<FieldInput>;
-    /** Queues the field and adds it to `cards`. Resolves to whether the field was queued. */
+    /** Queues the field and adds it to `cards`. Resolves to false when the field could not be queued. */
     saveField: (input: FieldInput, cards: Card[]) => Promise<boolean>;
 }
 
@@ -49,16 +49,17 @@ export function useFieldForm(target: FieldEditorTarget): FieldForm {
     }
 
     async function saveField(input: FieldInput, cards: Card[]): Promise<boolean> {
-        const isQueued = await enqueue('putField', {
-            params: { id: fieldId },
-            body: { ...input, baseVersion: field?.version },
-        });
+        // A write without a change would still show counterparts a new update time.
+        const isChanged = input.label !== field?.label || input.value !== field.value;
+        const body = { ...input, baseVersion: field?.version };
 
-        if (isQueued) {
-            await Promise.all(cards.map(addFieldToCard));
+        if (isChanged && !(await enqueue('putField', { params: { id: fieldId }, body }))) {
+            return false;
         }
 
-        return isQueued;
+        await Promise.all(cards.map(addFieldToCard));
+
+        return true;
     }
 
     return { field, form, saveField };
