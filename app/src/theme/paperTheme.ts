@@ -1,12 +1,14 @@
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import { type Colors, darkColors, lightColors } from './colors.ts';
-import { fontFamilies, radii } from './tokens.ts';
+import { fontFamilies, radii, typography } from './tokens.ts';
 
-function createPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
+export type PaperTheme = MD3Theme & { colors: Colors };
+
+function createPaperTheme(baseTheme: MD3Theme, colors: Colors): PaperTheme {
     return {
         ...baseTheme,
         roundness: radii.control,
-        fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, letterSpacing: 0 } }),
+        fonts: { ...configureFonts({ config: { fontFamily: fontFamilies.regular, letterSpacing: 0 } }), ...typography },
         colors: {
             ...baseTheme.colors,
             ...colors,

@@ -1,6 +1,7 @@
-import { useColorScheme } from 'react-native';
-import { type Colors, darkColors, lightColors } from './colors.ts';
+import { useTheme } from 'react-native-paper';
+import type { Colors } from './colors.ts';
+import type { PaperTheme } from './paperTheme.ts';
 
 export function useColors(): Colors {
-    return useColorScheme() === 'dark' ? darkColors : lightColors;
+    return useTheme<PaperTheme>().colors;
 }

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
+import { customText } from 'react-native-paper';
 import type { ColorName } from '../../theme/colors.ts';
-import { type TextVariant, typography } from '../../theme/tokens.ts';
+import type { TextVariant } from '../../theme/tokens.ts';
 import { useColors } from '../../theme/useColors.ts';
+
+const Text = customText<TextVariant>();
 
 type AppTextProps = TextProps & {
     variant?: TextVariant;
@@ -15,15 +18,15 @@ export function AppText({
     color = 'onSurface',
     align,
     style,
+    children,
     ...textProps
 }: AppTextProps): ReactElement {
     const colors = useColors();
 
     return (
-        <Text
-            {...textProps}
-            style={[styles.text, typography[variant], { color: colors[color], textAlign: align }, style]}
-        />
+        <Text {...textProps} variant={variant} style={[styles.text, { color: colors[color], textAlign: align }, style]}>
+            {children}
+        </Text>
     );
 }
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { Avatar as PaperAvatar } from 'react-native-paper';
 import { getInitials } from '../../formatting/members.ts';
 import { type Tone, tones } from '../../theme/colors.ts';
-import { AppText } from './AppText.tsx';
+import { fontFamilies } from '../../theme/tokens.ts';
+import { useColors } from '../../theme/useColors.ts';
 import { IconCircle } from './IconCircle.tsx';
-import { TintedCircle } from './TintedCircle.tsx';
 
 const AVATAR_TONES: Tone[] = ['neutral', 'primary', 'accent', 'warning'];
 
@@ -13,22 +14,23 @@ function getAvatarTone(name: string): Tone {
 }
 
 export function Avatar({ name, size = 44 }: { name: string | null; size?: number }): ReactElement {
+    const colors = useColors();
+
     if (!name) {
         return <IconCircle icon="profile" tone="neutral" size={size} />;
     }
 
-    const tone = getAvatarTone(name);
+    const { foreground, background } = tones[getAvatarTone(name)];
 
     return (
-        <TintedCircle tone={tone} size={size}>
-            <AppText
-                variant="subtitle"
-                color={tones[tone].foreground}
-                allowFontScaling={false}
-                style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
-            >
-                {getInitials(name)}
-            </AppText>
-        </TintedCircle>
+        <PaperAvatar.Text
+            aria-hidden
+            label={getInitials(name)}
+            size={size}
+            color={colors[foreground]}
+            maxFontSizeMultiplier={1}
+            labelStyle={{ fontFamily: fontFamilies.medium, fontSize: size * 0.36, lineHeight: size * 0.5 }}
+            style={{ backgroundColor: colors[background] }}
+        />
     );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 import type { IconName } from '../../assets/icons.ts';
 import type { ColorName } from '../../theme/colors.ts';
 import { radii, TOUCH_TARGET_SIZE } from '../../theme/tokens.ts';
-import type { PressHandler } from '../usePressGuard.ts';
+import { type PressHandler, usePressGuard } from '../usePressGuard.ts';
 import { Icon } from './Icon.tsx';
-import { Touchable } from './Touchable.tsx';
 
 export interface IconButtonProps {
     icon: IconName;
@@ -16,19 +16,20 @@ export interface IconButtonProps {
 }
 
 export function IconButton({ icon, label, onPress, color = 'primary', disabled }: IconButtonProps): ReactElement {
+    const { handlePress } = usePressGuard(onPress);
+
     return (
-        <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.button}>
-            <Icon name={icon} color={disabled ? 'outline' : color} />
-        </Touchable>
+        <PaperIconButton
+            icon={() => <Icon name={icon} color={disabled ? 'outline' : color} />}
+            accessibilityLabel={label}
+            disabled={disabled}
+            onPress={handlePress}
+            hitSlop={0}
+            style={styles.button}
+        />
     );
 }
 
 const styles = StyleSheet.create({
-    button: {
-        width: TOUCH_TARGET_SIZE,
-        height: TOUCH_TARGET_SIZE,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: radii.round,
-    },
+    button: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, margin: 0, borderRadius: radii.round },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { Avatar } from 'react-native-paper';
 import type { IconName } from '../../assets/icons.ts';
 import { type Tone, tones } from '../../theme/colors.ts';
+import { useColors } from '../../theme/useColors.ts';
 import { Icon } from './Icon.tsx';
-import { TintedCircle } from './TintedCircle.tsx';
 
 interface IconCircleProps {
     icon: IconName;
@@ -11,9 +12,15 @@ interface IconCircleProps {
 }
 
 export function IconCircle({ icon, tone = 'primary', size = 40 }: IconCircleProps): ReactElement {
+    const colors = useColors();
+    const { foreground, background } = tones[tone];
+
     return (
-        <TintedCircle tone={tone} size={size}>
-            <Icon name={icon} color={tones[tone].foreground} size={Math.round(size * 0.52)} />
-        </TintedCircle>
+        <Avatar.Icon
+            aria-hidden
+            size={size}
+            icon={() => <Icon name={icon} color={foreground} size={Math.round(size * 0.52)} />}
+            style={{ backgroundColor: colors[background] }}
+        />
     );
 }

@@ -1,29 +1,24 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { Animated, StyleSheet, View, type ViewStyle } from 'react-native';
-import type { Colors } from '../../theme/colors.ts';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
 import { radii } from '../../theme/tokens.ts';
 import { useColors } from '../../theme/useColors.ts';
 import { Icon } from './Icon.tsx';
 
 // These only draw a state. The row around an indicator is the control, with the role and the press handler.
 
-const THUMB_TRAVEL = 20;
-const THUMB_ANIMATION_MS = 150;
-
 interface IndicatorProps {
     checked: boolean;
 }
 
-function getFillStyle(checked: boolean, colors: Colors): ViewStyle {
-    return checked ? { borderColor: colors.primary, backgroundColor: colors.primary } : { borderColor: colors.outline };
-}
-
+/** Paper's Checkbox needs an icon font of 1.3 MB, and shows no box on iOS. */
 export function CheckboxIndicator({ checked }: IndicatorProps): ReactElement {
     const colors = useColors();
+    const checkedStyle = { borderColor: colors.primary, backgroundColor: colors.primary };
 
     return (
-        <View style={[styles.mark, styles.checkbox, getFillStyle(checked, colors)]}>
-            {checked && <Icon name="check" color="onPrimary" size={18} strokeWidth={2.5} />}
+        <View style={[styles.mark, styles.checkbox, checked ? checkedStyle : { borderColor: colors.outline }]}>
+            {checked && <Icon name="check" color="onPrimary" size={22} />}
         </View>
     );
 }
@@ -39,18 +34,9 @@ export function RadioIndicator({ checked }: IndicatorProps): ReactElement {
 }
 
 export function SwitchIndicator({ checked }: IndicatorProps): ReactElement {
-    const colors = useColors();
-    const thumbColor = checked ? colors.onPrimary : colors.outline;
-    const offset = checked ? THUMB_TRAVEL : 0;
-    const [translateX] = useState(() => new Animated.Value(offset));
-
-    useEffect(() => {
-        Animated.timing(translateX, { toValue: offset, duration: THUMB_ANIMATION_MS, useNativeDriver: true }).start();
-    }, [translateX, offset]);
-
     return (
-        <View style={[styles.track, getFillStyle(checked, colors)]}>
-            <Animated.View style={[styles.thumb, { backgroundColor: thumbColor, transform: [{ translateX }] }]} />
+        <View aria-hidden style={styles.switch}>
+            <Switch value={checked} focusable={false} />
         </View>
     );
 }
@@ -60,6 +46,5 @@ const styles = StyleSheet.create({
     checkbox: { borderRadius: radii.tag },
     radio: { borderRadius: radii.round },
     radioDot: { width: 12, height: 12, borderRadius: radii.round },
-    track: { width: 48, height: 28, padding: 2.5, borderWidth: 1.5, borderRadius: radii.round },
-    thumb: { width: 20, height: 20, borderRadius: radii.round },
+    switch: { pointerEvents: 'none' },
 });

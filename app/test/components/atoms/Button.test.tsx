@@ -1,12 +1,13 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Button } from '../../../src/components/atoms/Button.tsx';
+import { UiProvider } from '../../../src/components/UiProvider.tsx';
 import { PressErrorContext } from '../../../src/components/usePressGuard.ts';
 import { pressButton } from '../../support/screenActions.ts';
 
 async function renderPressedButton() {
     const { promise, resolve } = Promise.withResolvers<void>();
     const onPress = jest.fn(async () => promise);
-    await render(<Button label="Save" onPress={onPress} />);
+    await render(<Button label="Save" onPress={onPress} />, { wrapper: UiProvider });
     await pressButton('Save');
 
     return { onPress, resolveHandler: () => act(async () => resolve()) };
@@ -41,7 +42,8 @@ test('reports the rejection of its handler', async () => {
     await render(
         <PressErrorContext value={onError}>
             <Button label="Save" onPress={() => Promise.reject(error)} />
-        </PressErrorContext>
+        </PressErrorContext>,
+        { wrapper: UiProvider }
     );
 
     await pressButton('Save');
