@@ -4,7 +4,7 @@ import { createTextSchema, idParamsSchema, idSchema, timestampSchema } from './p
 import { relationSchema } from './relations.ts';
 import type { RouteTable } from './routeDefinition.ts';
 
-export const blockSchema = z.object({
+const blockSchema = z.object({
     id: idSchema,
     createdAt: timestampSchema,
     counterpart: relationSchema.shape.counterpart.pick({ firstName: true, legalName: true, isDeleted: true }),

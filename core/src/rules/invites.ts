@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import type { InviteKind } from '../contract/invites.ts';
 import { addFullDays } from './expiry.ts';
 
-export const QR_INVITE_LIFETIME_MINUTES = 10;
+const QR_INVITE_LIFETIME_MINUTES = 10;
 export const LINK_INVITE_LIFETIME_DAYS = 7;
 export const MAX_REUSABLE_INVITE_LIFETIME_DAYS = 30;
 
