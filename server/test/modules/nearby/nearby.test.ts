@@ -38,6 +38,7 @@ describe('distance', () => {
         ['101 m apart', ORIGIN, { ...ORIGIN, lat: ORIGIN.lat + 101 / METERS_PER_DEGREE }, 0],
         ['96 m apart on one latitude', ORIGIN, { ...ORIGIN, lng: ORIGIN.lng + 0.0017 }, 1],
         ['102 m apart on one latitude', ORIGIN, { ...ORIGIN, lng: ORIGIN.lng + 0.0018 }, 0],
+        ['97 m apart on a far northern latitude', { lat: 79.9, lng: 15 }, { lat: 79.9, lng: 15.005 }, 1],
         ['44 m apart across the antimeridian', { lat: 0, lng: 179.9998 }, { lat: 0, lng: -179.9998 }, 1],
         ['44 m apart across the pole', { lat: 89.9998, lng: 0 }, { lat: 89.9998, lng: 180 }, 1],
         ['a vanishingly small distance apart', { lat: 0, lng: 0 }, { lat: 1e-300, lng: 0 }, 1],
