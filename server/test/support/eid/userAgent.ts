@@ -2,7 +2,7 @@ import { buildRouteUrl } from '@ambocard/core';
 import { calculatePKCECodeChallenge, randomPKCECodeVerifier, randomState } from 'openid-client';
 
 /** Returns what the app makes before it opens the browser. */
-export async function prepareVerification(country) {
+export async function prepareVerification(country: string) {
     const state = randomState();
     const codeVerifier = randomPKCECodeVerifier();
     const query = { country, state, codeChallenge: await calculatePKCECodeChallenge(codeVerifier) };
@@ -14,7 +14,7 @@ export async function prepareVerification(country) {
 export function createUserAgent() {
     const cookies = new Map();
 
-    return async function navigate(url, method = 'GET') {
+    return async function navigate(url: URL, method = 'GET'): Promise<{ url: URL; body?: string }> {
         const headers = { cookie: [...cookies.values()].join('; ') };
         const response = await fetch(url, { method, headers, redirect: 'manual' });
         const body = await response.text();
@@ -23,18 +23,20 @@ export function createUserAgent() {
             cookies.set(cookie.split('=')[0], cookie.split(';')[0]);
         }
 
-        if (!response.headers.has('location')) {
+        const locationHeader = response.headers.get('location');
+
+        if (locationHeader === null) {
             return { url, body };
         }
 
-        const location = new URL(response.headers.get('location'), url);
+        const location = new URL(locationHeader, url);
 
         return location.origin === url.origin ? navigate(location) : { url: location };
     };
 }
 
 /** Submits `choice` on the provider's sign-in page, and returns the callback URL. An empty choice cancels. */
-export async function submitSignInPage(authorizationUrl, choice) {
+export async function submitSignInPage(authorizationUrl: string | URL, choice: Record<string, string>) {
     const navigate = createUserAgent();
     const page = await navigate(new URL(authorizationUrl));
 
