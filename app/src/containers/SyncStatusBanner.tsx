@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../components/molecules/Banner.tsx';
 import { useRuntime } from '../runtime/useRuntime.ts';
 import { useOutbox, useSyncStatus } from '../store/hooks.ts';
+import { UnreadableChangesBanner } from './sync/UnreadableChangesBanner.tsx';
 
 interface SyncStatusBannerProps {
     onOpenPendingChanges: () => void;
@@ -13,11 +14,15 @@ export function SyncStatusBanner({ onOpenPendingChanges }: SyncStatusBannerProps
     const { t } = useTranslation(['sync', 'common']);
     const { refresh } = useRuntime();
     const { isOnline, hasRefreshFailed, hasSendFailed } = useSyncStatus();
-    const { items, notices } = useOutbox();
+    const { items, notices, unreadableIds } = useOutbox();
 
     const reviewAction = { label: t('banner.review'), onPress: onOpenPendingChanges };
     const retryAction = isOnline ? { label: t('common:actions.retry'), onPress: refresh } : undefined;
     const waitingMessage = items.length > 0 ? t('banner.waiting', { count: items.length }) : undefined;
+
+    if (unreadableIds.length > 0) {
+        return <UnreadableChangesBanner itemIds={unreadableIds} />;
+    }
 
     if (notices.length > 0) {
         const title = t('banner.rejected', { count: notices.length });

@@ -1,9 +1,11 @@
-import { ROUTES } from '@ambocard/core';
+import { z } from 'zod';
 import type { Services } from '../services/services.ts';
 import type { Credentials } from '../sync/memberSync.ts';
 
 const CREDENTIALS_KEY = 'session.credentials';
 const MEMBER_ID_KEY = 'session/memberId';
+
+const storedCredentialsSchema = z.object({ token: z.string(), memberId: z.string() });
 
 /**
  * The token is in secure storage, which survives an uninstall on iOS. The member ID is also in key-value storage,
@@ -27,7 +29,7 @@ export function createCredentialStorage({ keyValueStorage, secureStorage }: Serv
         },
         async readCredentials(memberId) {
             const json = await secureStorage.getItem(CREDENTIALS_KEY);
-            const credentials = json === null ? null : ROUTES.createSession.response.parse(JSON.parse(json));
+            const credentials = json === null ? null : storedCredentialsSchema.parse(JSON.parse(json));
 
             return credentials?.memberId === memberId ? credentials : null;
         },

@@ -9,6 +9,6 @@ export function createViewStore(): StoreApi<MemberView> {
         hasLoadedRelations: false,
         invites: [],
         trustShares: [],
-        outbox: { items: [], notices: [] },
+        outbox: { items: [], notices: [], unreadableIds: [] },
     }));
 }

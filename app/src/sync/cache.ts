@@ -31,18 +31,29 @@ export interface Cache extends Pick<StoreApi<CacheState>, 'getState' | 'subscrib
     updateState: (changes: Partial<CacheState>) => Promise<void>;
 }
 
-async function readState(storage: MemberStorage): Promise<CacheState> {
-    const [[profile = null], relations, [hasLoadedRelations = false], [invites = []], [trustShares = []]] =
-        await Promise.all([
-            storage.readEntries('profile', profileSchema),
-            storage.readEntries(RELATION_NAME_PREFIX, relationSchema),
-            storage.readEntries('hasLoadedRelations', z.boolean()),
-            storage.readEntries('invites', z.array(inviteSchema)),
-            storage.readEntries('trustShares', z.array(trustShareSchema)),
-        ]);
-    const relationsById = new Map(relations.map((relation) => [relation.id, relation]));
+async function readRelations(storage: MemberStorage): Promise<Pick<CacheState, 'relations' | 'hasLoadedRelations'>> {
+    const { values, unreadableNames } = await storage.readEntries(RELATION_NAME_PREFIX, relationSchema);
 
-    return { profile, relations: relationsById, hasLoadedRelations, invites, trustShares };
+    // Contact sync would take a relation that is missing from a loaded list for an ended one.
+    if (unreadableNames.length > 0) {
+        await storage.removeEntries(['hasLoadedRelations', ...unreadableNames]);
+    }
+
+    return {
+        relations: new Map(values.map((relation) => [relation.id, relation])),
+        hasLoadedRelations: (await storage.readEntry('hasLoadedRelations', z.boolean())) ?? false,
+    };
+}
+
+async function readState(storage: MemberStorage): Promise<CacheState> {
+    const [relationState, profile = null, invites = [], trustShares = []] = await Promise.all([
+        readRelations(storage),
+        storage.readEntry('profile', profileSchema),
+        storage.readEntry('invites', z.array(inviteSchema)),
+        storage.readEntry('trustShares', z.array(trustShareSchema)),
+    ]);
+
+    return { ...relationState, profile, invites, trustShares };
 }
 
 function toEntries({ relations, ...otherEntries }: CacheState): Map<string, unknown> {

@@ -1,31 +1,34 @@
 import type { z } from 'zod';
-import { createLogger } from '../runtime/logger.ts';
 import type { KeyValueStorage } from '../services/keyValueStorage/keyValueStorage.ts';
 import { createTaskQueue } from './concurrency.ts';
 
-/** Raise this when a stored shape changes, and migrate the outbox. The cache is downloaded again. */
+/** Raise this only together with a migration of the entries that installed apps have stored. */
 const FORMAT_VERSION = 1;
 const KEY_ROOT = 'member/';
+export const OUTBOX_NAME_PREFIX = 'outbox/';
 
-const log = createLogger('storage');
+interface StoredEntries<Value> {
+    values: Value[];
+    /** The entries that are not JSON, or do not match the schema. */
+    unreadableNames: string[];
+}
 
 /** One member's JSON entries, under `member/<memberId>/v<FORMAT_VERSION>/<name>`. */
 export interface MemberStorage {
-    /** Returns the valid entries whose name starts with `namePrefix`. */
-    readEntries: <Value>(namePrefix: string, schema: z.ZodType<Value>) => Promise<Value[]>;
+    /** Returns undefined for a missing or unreadable entry. */
+    readEntry: <Value>(name: string, schema: z.ZodType<Value>) => Promise<Value | undefined>;
+    readEntries: <Value>(namePrefix: string, schema: z.ZodType<Value>) => Promise<StoredEntries<Value>>;
     writeEntries: (entries: readonly (readonly [name: string, value: unknown])[]) => Promise<void>;
     removeEntries: (names: readonly string[]) => Promise<void>;
     /** Awaits the change in progress and rejects all later ones, so that nothing is written after a purge. */
     close: () => Promise<void>;
 }
 
-function parseEntry<Value>(json: string, schema: z.ZodType<Value>): Value[] {
+function parseEntry<Value>(json: string, schema: z.ZodType<Value>): Value | undefined {
     try {
-        return [schema.parse(JSON.parse(json))];
+        return schema.parse(JSON.parse(json));
     } catch {
-        log('Skipped a stored entry that does not match its schema');
-
-        return [];
+        return undefined;
     }
 }
 
@@ -47,11 +50,22 @@ export function openMemberStorage(storage: KeyValueStorage, memberId: string): M
     }
 
     return {
+        async readEntry(name, schema) {
+            const [json] = (await storage.getItems([keyPrefix + name])).values();
+
+            return json === undefined ? undefined : parseEntry(json, schema);
+        },
         async readEntries(namePrefix, schema) {
             const keys = await storage.getKeys();
-            const entries = await storage.getItems(keys.filter((key) => key.startsWith(keyPrefix + namePrefix)));
+            const items = await storage.getItems(keys.filter((key) => key.startsWith(keyPrefix + namePrefix)));
+            const entries = [...items].map(([key, json]) => ({ key, value: parseEntry(json, schema) }));
 
-            return [...entries.values()].flatMap((json) => parseEntry(json, schema));
+            return {
+                values: entries.map(({ value }) => value).filter((value) => value !== undefined),
+                unreadableNames: entries
+                    .filter(({ value }) => value === undefined)
+                    .map(({ key }) => key.slice(keyPrefix.length)),
+            };
         },
         writeEntries(entries) {
             const items = entries.map(([name, value]) => [keyPrefix + name, JSON.stringify(value)] as const);
@@ -70,8 +84,6 @@ export function openMemberStorage(storage: KeyValueStorage, memberId: string): M
         },
     };
 }
-
-export const OUTBOX_NAME_PREFIX = 'outbox/';
 
 /** Removes the entries of every member and format version, except the outbox of `outboxOwnerId`. */
 export async function purgeMemberStorage(storage: KeyValueStorage, outboxOwnerId: string | null): Promise<void> {

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { buildRelation, SAMPLE_CARDS, SAMPLE_FIELDS } from '../support/factories.ts';
+import { buildRelation, SAMPLE_CARDS, SAMPLE_FIELDS, SAMPLE_MEMBER } from '../support/factories.ts';
 import { CARD_SELECTION, editField, SAMPLE_RATING } from '../support/phoneActions.ts';
 import { renderApp } from '../support/renderApp.tsx';
 import { pressButton } from '../support/screenActions.ts';
@@ -44,6 +44,15 @@ describe('the status banner', () => {
         await act(() => editField(app, 'new@example.com'));
 
         expect(await screen.findByText('Ambocard cannot be reached')).toBeOnTheScreen();
+    });
+
+    test('says when a stored change is damaged', async () => {
+        await renderApp({
+            prepare: ({ services }) =>
+                services.keyValueStorage.setItems([[`member/${SAMPLE_MEMBER.id}/v1/outbox/1`, '{']]),
+        });
+
+        expect(screen.getByRole('alert', { name: /1 change was not saved/ })).toHaveTextContent(/damaged/);
     });
 
     test('goes away after a reconnect', async () => {

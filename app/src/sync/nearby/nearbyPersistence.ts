@@ -15,7 +15,7 @@ function logStorageError(error: unknown): void {
 /** The server keeps a member visible when the app is killed, so the switch must still be on after a restart. */
 export function persistNearbyState(store: StoreApi<NearbyState>, storage: MemberStorage): Unsubscribe {
     async function restoreState(): Promise<void> {
-        const [state] = await storage.readEntries(ENTRY_NAME, nearbyStateSchema);
+        const state = await storage.readEntry(ENTRY_NAME, nearbyStateSchema);
 
         if (state?.visibleUntil && state.visibleUntil > Date.now()) {
             store.setState(state);

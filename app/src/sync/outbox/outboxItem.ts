@@ -1,9 +1,8 @@
 import {
-    cardSchema,
-    fieldSchema,
     getRoute,
     memberPreviewSchema,
-    problemSchema,
+    type Card,
+    type Field,
     type ParsedRouteInput,
     type Problem,
     type RouteInput,
@@ -32,28 +31,29 @@ const QUEUED_ROUTE_NAMES = [
 
 const recipientSchema = memberPreviewSchema.omit({ requiredCategories: true });
 
-/** What the app needs to display an item, beyond its input. */
-const displayDataSchema = z.object({
-    recipient: recipientSchema.optional(),
-    deletedField: fieldSchema.optional(),
-    deletedCard: cardSchema.optional(),
-});
-
-const envelopeSchema = displayDataSchema.extend({
-    /** Also the idempotency key. */
-    id: z.string(),
-    sequence: z.int(),
-    createdAt: z.string(),
-    /** Set once the server has rejected the item. */
-    problem: problemSchema.optional(),
-});
-
 export type QueuedRouteName = (typeof QUEUED_ROUTE_NAMES)[number];
 export type Recipient = z.infer<typeof recipientSchema>;
-export type DisplayData = z.infer<typeof displayDataSchema>;
+
+/** What the app needs to display an item, beyond its input. */
+export interface DisplayData {
+    recipient?: Recipient;
+    deletedField?: Field;
+    deletedCard?: Card;
+}
+
+interface Envelope extends DisplayData {
+    /** Also the idempotency key. */
+    id: string;
+    sequence: number;
+    createdAt: string;
+    /** Set once the server has rejected the item. */
+    problem?: Problem;
+    /** A discarded edit is hidden and never sent. It stays until the next confirmed write of its record. */
+    isDiscarded?: boolean;
+}
 
 export type OutboxItem<Name extends QueuedRouteName = QueuedRouteName> = {
-    [Key in Name]: z.infer<typeof envelopeSchema> & { routeName: Key; input: ParsedRouteInput<Key> };
+    [Key in Name]: Envelope & { routeName: Key; input: ParsedRouteInput<Key> };
 }[Name];
 
 /** A rejected item, kept until the member dismisses it. */
@@ -66,18 +66,32 @@ export type Enqueue<Result = void> = <Name extends QueuedRouteName>(
     recipient?: Recipient
 ) => Promise<Result>;
 
-export const outboxItemSchema = envelopeSchema
-    .extend({ routeName: z.enum(QUEUED_ROUTE_NAMES), input: z.record(z.string(), z.unknown()) })
-    .transform((item) => {
-        const { params, query, body } = getRoute(item.routeName);
-        const input = {
-            params: params?.parse(item.input.params),
-            query: query?.parse(item.input.query),
-            body: body?.parse(item.input.body),
-        };
+/**
+ * Does not check `input` against its route again. A later release can tighten a rule, and the server's refusal then
+ * shows the member the typed value and the reason.
+ */
+export const storedItemSchema = z
+    .looseObject({
+        id: z.string(),
+        sequence: z.int(),
+        createdAt: z.string(),
+        routeName: z.enum(QUEUED_ROUTE_NAMES),
+        input: z.object({ params: z.unknown(), query: z.unknown(), body: z.unknown() }).partial(),
+    })
+    .transform((item) => item as OutboxItem);
 
-        return { ...item, input } as OutboxItem;
-    });
+/** Returns a new item with its input normalized by its route's schemas. Throws for an invalid input. */
+export function parseNewItem(item: Envelope & { routeName: QueuedRouteName; input: unknown }): OutboxItem {
+    const route = getRoute(item.routeName);
+    const { params, query, body } = item.input as Record<string, unknown>;
+    const input = {
+        params: route.params?.parse(params),
+        query: route.query?.parse(query),
+        body: route.body?.parse(body),
+    };
+
+    return { ...item, input, recipient: recipientSchema.optional().parse(item.recipient) } as OutboxItem;
+}
 
 export function isNotice(item: OutboxItem): item is Notice {
     return item.problem !== undefined;

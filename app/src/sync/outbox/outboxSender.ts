@@ -6,8 +6,9 @@ import type { Cache } from '../cache.ts';
 import { coalesceCalls } from '../concurrency.ts';
 import { createDueTimeStore, findEarliestTime, type DueTimeStore } from '../dueTime.ts';
 import { applyConfirmedWrite } from '../writes/confirmedWrites.ts';
+import { findAppliedRecord } from './appliedRecord.ts';
 import type { Outbox } from './outbox.ts';
-import type { OutboxItem, QueuedRouteName } from './outboxItem.ts';
+import { getRecordId, type OutboxItem, type QueuedRouteName } from './outboxItem.ts';
 import { isRevocation } from './revocations.ts';
 
 /** Routes whose purpose is met when the server does not have the record, such as a request that never arrived. */
@@ -78,6 +79,31 @@ export function createOutboxSender(dependencies: SenderDependencies): OutboxSend
         await outbox.completeItem(item);
     }
 
+    /** Confirms a discarded edit of the record that the server applied after all. Returns whether there was one. */
+    async function confirmDiscardedEdit(recordId: string): Promise<boolean> {
+        for (const edit of outbox.listDiscardedEdits(recordId)) {
+            const record = findAppliedRecord(await callApi('getProfile', {}), edit);
+
+            if (record) {
+                await confirmItem(edit, record);
+
+                return true;
+            }
+        }
+
+        return false;
+    }
+
+    async function handleRejection(item: OutboxItem, error: ApiError): Promise<void> {
+        // The confirmation rebases `item`, which stays in the queue.
+        if (error.code === 'version_conflict' && (await confirmDiscardedEdit(getRecordId(item)))) {
+            return;
+        }
+
+        const isAlreadyRemoved = error.problem.status === 404 && REMOVAL_ROUTES.includes(item.routeName);
+        await (isAlreadyRemoved ? confirmItem(item) : outbox.rejectItem(item, error.problem));
+    }
+
     async function settleItem(item: OutboxItem): Promise<void> {
         try {
             await confirmItem(item, await callApi(item.routeName, item.input, item.id));
@@ -86,8 +112,7 @@ export function createOutboxSender(dependencies: SenderDependencies): OutboxSend
                 throw error;
             }
 
-            const isAlreadyRemoved = error.problem.status === 404 && REMOVAL_ROUTES.includes(item.routeName);
-            await (isAlreadyRemoved ? confirmItem(item) : outbox.rejectItem(item, error.problem));
+            await handleRejection(item, error);
         }
     }
 

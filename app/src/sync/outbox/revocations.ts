@@ -17,8 +17,8 @@ export function isRevocation(item: OutboxItem): boolean {
     return REVOCATION_ROUTES.includes(item.routeName);
 }
 
-/** Returns the items that a queued Stop sharing or Block makes obsolete. */
-export function findSupersededItems(items: readonly OutboxItem[]): OutboxItem[] {
+/** Returns the IDs of the items that a queued Stop sharing or Block makes obsolete. */
+export function listSupersededIds(items: readonly OutboxItem[]): string[] {
     const endItems = items.filter((item) => RELATION_END_ROUTES.includes(item.routeName));
     const endedIds = new Set(endItems.map(getRecordId));
     const blockedIds = new Set(endItems.filter((item) => item.routeName === 'blockCounterpart').map(getRecordId));
@@ -31,5 +31,6 @@ export function findSupersededItems(items: readonly OutboxItem[]): OutboxItem[] 
 
     return items
         .filter((item) => OPEN_RELATION_ROUTES.includes(item.routeName))
-        .filter((item) => endedIds.has(getRecordId(item)) || isRequestToBlockedMember(item));
+        .filter((item) => endedIds.has(getRecordId(item)) || isRequestToBlockedMember(item))
+        .map((item) => item.id);
 }

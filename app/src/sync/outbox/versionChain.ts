@@ -10,14 +10,22 @@ type VersionedItem = OutboxItem<'putField' | 'putCard'>;
  * that the server confirmed as this device's, so an edit from another device always causes a conflict.
  */
 export interface VersionChain {
-    /** Records the version that `appliedItem` created, which is its baseVersion plus one. */
     recordAppliedItem: (appliedItem: OutboxItem) => void;
     /** Returns `item` with its baseVersion advanced, or the same object when nothing changes. */
     rebaseItem: (item: OutboxItem) => OutboxItem;
 }
 
-function isVersioned(item: OutboxItem): item is VersionedItem {
+export function isVersioned(item: OutboxItem): item is VersionedItem {
     return item.routeName === 'putField' || item.routeName === 'putCard';
+}
+
+/** Returns the version that the record has once the server has applied `item`. */
+export function getCreatedVersion(item: VersionedItem): number {
+    return (item.input.body.baseVersion ?? UNCONFIRMED_VERSION) + 1;
+}
+
+function getVersionKey(item: VersionedItem): string {
+    return `${getRecordId(item)}@${getCreatedVersion(item)}`;
 }
 
 function setBaseVersion<Item extends VersionedItem>(item: Item, baseVersion: number | undefined): Item {
@@ -28,32 +36,28 @@ export function createVersionChain(): VersionChain {
     // Memory is enough: queued items are stored rebased, and no open form survives a restart.
     const ownVersions = new Set<string>();
 
+    function rebaseItem(item: OutboxItem): OutboxItem {
+        const isOutdated = isVersioned(item) && ownVersions.has(getVersionKey(item));
+
+        return isOutdated ? rebaseItem(setBaseVersion(item, getCreatedVersion(item))) : item;
+    }
+
     return {
         recordAppliedItem(appliedItem) {
             if (isVersioned(appliedItem)) {
-                const { baseVersion = UNCONFIRMED_VERSION } = appliedItem.input.body;
-                ownVersions.add(`${getRecordId(appliedItem)}@${baseVersion + 1}`);
+                ownVersions.add(getVersionKey(appliedItem));
             }
         },
-        rebaseItem(item) {
-            if (!isVersioned(item) || item.input.body.baseVersion === undefined) {
-                return item;
-            }
-
-            let { baseVersion } = item.input.body;
-
-            while (ownVersions.has(`${getRecordId(item)}@${baseVersion + 1}`)) {
-                baseVersion += 1;
-            }
-
-            return baseVersion === item.input.body.baseVersion ? item : setBaseVersion(item, baseVersion);
-        },
+        rebaseItem,
     };
 }
 
 /** When `discardedItem` would have created a record, returns that record's next edit as the item that creates it. */
-export function findReplacementCreate(discardedItem: OutboxItem, items: readonly OutboxItem[]): OutboxItem | undefined {
-    if (!isVersioned(discardedItem) || discardedItem.input.body.baseVersion !== undefined) {
+export function findReplacementCreate(
+    discardedItem: VersionedItem,
+    items: readonly OutboxItem[]
+): OutboxItem | undefined {
+    if (discardedItem.input.body.baseVersion !== undefined) {
         return undefined;
     }
 

@@ -1,8 +1,8 @@
-import { StubApiError, upsertRecord } from '@ambocard/dev/stubApi/stubAccount.ts';
 import * as fc from 'fast-check';
 import { buildField, buildProfile } from '../../support/factories.ts';
 import { createField, editField } from '../../support/phoneActions.ts';
 import { startPhone } from '../../support/startPhone.ts';
+import { installFieldRules } from './fieldRules.ts';
 
 const PROPERTY_OPTIONS = { seed: 3, numRuns: 40 };
 
@@ -13,37 +13,6 @@ const FAULTS = [
     { '*': { isResponseDropped: true } },
     { '*': { isRefused: true } },
 ];
-
-/** Gives the stub the real server's rules for fields: idempotency keys and version checks. */
-function installFieldRules({ stub }) {
-    const committedKeys = new Set();
-    /** Each accepted write, with the value that it replaced. */
-    const history = [];
-    const findStoredField = (fieldId) => stub.account.profile.fields.find(({ id }) => id === fieldId);
-
-    function writeField(id, value) {
-        const previous = findStoredField(id);
-        const field = buildField({ id, value, category: 'custom', version: (previous?.version ?? 0) + 1 });
-
-        history.push({ value, replacedValue: previous?.value });
-        stub.account.profile = { ...stub.account.profile, fields: upsertRecord(stub.account.profile.fields, field) };
-    }
-
-    stub.setResponse('putField', ({ params, body, idempotencyKey }) => {
-        if (!committedKeys.has(idempotencyKey)) {
-            if (findStoredField(params.id)?.version !== body.baseVersion) {
-                throw new StubApiError('version_conflict');
-            }
-
-            committedKeys.add(idempotencyKey);
-            writeField(params.id, body.value);
-        }
-
-        return findStoredField(params.id);
-    });
-
-    return { history, writeField };
-}
 
 function pickItem(items, choice) {
     return items[choice % items.length];
@@ -66,6 +35,13 @@ const STEPS = {
     },
     editOnOtherDevice({ phone, server }, choice) {
         server.writeField(pickItem(phone.stub.account.profile.fields, choice).id, `other ${server.history.length}`);
+    },
+    async discardItem({ phone }, choice) {
+        const item = pickItem(phone.view.outbox.items, choice);
+
+        if (item) {
+            await phone.runtime.discardItem(item.id);
+        }
     },
     setFault: ({ phone }, choice) => phone.stub.setFaults(pickItem(FAULTS, choice)),
     disconnect: ({ phone }) => phone.services.connectivity.setOnline(false),
@@ -103,6 +79,11 @@ function checkProperty(stepNames, assertOutcome) {
 test("applies each of one device's writes exactly once, in order", () =>
     checkProperty(ONE_DEVICE_STEPS, ({ server, ownEdits }) => {
         expect(server.history.map(({ value }) => value)).toEqual([...ownEdits.keys()]);
+    }));
+
+test("rejects none of one device's writes, whichever of them the member discards", () =>
+    checkProperty([...ONE_DEVICE_STEPS, 'discardItem'], ({ phone }) => {
+        expect(phone.view.outbox).toMatchObject({ items: [], notices: [] });
     }));
 
 test('applies each write once or visibly rejects it, when another device edits too', () =>
