@@ -12,7 +12,10 @@ import { createSystemBrowser } from './systemBrowser.ts';
 import { createAttempt, createCodeChallenge, readAttempt, removeAttempt, writeAttempt } from './verificationAttempt.ts';
 import { createWebViewBrowser } from './webViewBrowser.tsx';
 
-type Dependencies = Pick<Services, 'config' | 'cryptography' | 'deviceInfo' | 'fetch' | 'links' | 'secureStorage'>;
+type Dependencies = Pick<
+    Services,
+    'config' | 'cryptography' | 'deviceInfo' | 'fetch' | 'keyValueStorage' | 'links' | 'secureStorage'
+>;
 
 /** An eID app can return to the default browser instead of `browser`. The result then arrives as an app link. */
 function waitForOutcome(
