@@ -1,11 +1,12 @@
-import { buildCodeUrl } from '@ambocard/core';
+import { buildCodeUrl, parseCode } from '@ambocard/core';
 import { useState, type ReactElement } from 'react';
 import type { FakeServices } from '../fakes/fakeServices.ts';
 import { PanelSection } from './PanelSection.tsx';
 
 export function CodeSection({ services }: { services: FakeServices }): ReactElement {
     const [text, setText] = useState('');
-    const url = URL.canParse(text) ? text : buildCodeUrl('invite', services.config.linkUrl, text.trim());
+    const inviteCode = parseCode('invite', text) ?? text.trim();
+    const url = URL.canParse(text) ? text : buildCodeUrl('invite', services.config.linkUrl, inviteCode);
 
     return (
         <PanelSection title="Camera and links">
