@@ -8,7 +8,7 @@ import { formatFieldLabel } from '../../formatting/fields.ts';
 import { formatList, joinWithDots } from '../../formatting/lists.ts';
 import { getCardFields } from '../../selectors/cards.ts';
 import type { Tone } from '../../theme/colors.ts';
-import { DISABLED_OPACITY, radii, spacing } from '../../theme/tokens.ts';
+import { radii, spacing } from '../../theme/tokens.ts';
 import { useColors } from '../../theme/useColors.ts';
 import { AppText } from '../atoms/AppText.tsx';
 import { Column } from '../atoms/Column.tsx';
@@ -52,7 +52,6 @@ interface CardTileProps {
     isPending?: boolean;
     /** When given, the tile is a radio button. */
     selected?: boolean;
-    disabled?: boolean;
     onPress?: PressHandler;
     /** Rendered over the top corner, outside the pressable area, so it can be a control of its own. */
     trailing?: ReactNode;
@@ -88,7 +87,7 @@ function CardTileContent({ card, fields, caption, isPending, selected }: CardTil
     );
 }
 
-export function CardTile({ fields, disabled, onPress, trailing, ...contentProps }: CardTileProps): ReactElement {
+export function CardTile({ fields, onPress, trailing, ...contentProps }: CardTileProps): ReactElement {
     const colors = useColors();
     const { card, caption, selected } = contentProps;
     const cardFields = getCardFields(card, fields);
@@ -96,7 +95,7 @@ export function CardTile({ fields, disabled, onPress, trailing, ...contentProps 
     const style = [styles.tile, { borderColor: selected ? colors.primary : colors.outlineVariant }];
 
     return (
-        <View style={disabled && styles.disabled}>
+        <View>
             {onPress ? (
                 <Touchable
                     role={selected === undefined ? 'button' : 'radio'}
@@ -107,7 +106,6 @@ export function CardTile({ fields, disabled, onPress, trailing, ...contentProps 
                         formatList(cardFields.map(formatFieldLabel), MAX_TAG_COUNT),
                         caption,
                     ])}
-                    disabled={disabled}
                     onPress={onPress}
                     style={style}
                 >
@@ -123,7 +121,6 @@ export function CardTile({ fields, disabled, onPress, trailing, ...contentProps 
 
 const styles = StyleSheet.create({
     tile: { padding: spacing.lg, borderWidth: 1, borderRadius: radii.card },
-    disabled: { opacity: DISABLED_OPACITY },
     corner: { minWidth: spacing.xl },
     status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%', marginLeft: 'auto' },
     trailing: { position: 'absolute', top: spacing.md, right: spacing.xs },

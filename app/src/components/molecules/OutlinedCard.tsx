@@ -8,10 +8,9 @@ import type { PressHandler } from '../usePressGuard.ts';
 interface OutlinedCardProps extends PropsWithChildren {
     selected?: boolean;
     onPress?: PressHandler;
-    accessibilityLabel?: string;
 }
 
-export function OutlinedCard({ selected, onPress, accessibilityLabel, children }: OutlinedCardProps): ReactElement {
+export function OutlinedCard({ selected, onPress, children }: OutlinedCardProps): ReactElement {
     const colors = useColors();
     const style = [styles.card, { borderColor: selected ? colors.primary : colors.outlineVariant }];
 
@@ -20,7 +19,7 @@ export function OutlinedCard({ selected, onPress, accessibilityLabel, children }
     }
 
     return (
-        <Touchable aria-label={accessibilityLabel} onPress={onPress} style={style}>
+        <Touchable onPress={onPress} style={style}>
             {children}
         </Touchable>
     );
