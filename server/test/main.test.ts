@@ -105,12 +105,16 @@ describe('SIGTERM', () => {
     test('lets a running request finish', async () => {
         const server = await startServer();
         const headers = { authorization: `Bearer ${(await api.createMember()).token}` };
+        const listBlockedQueries = () =>
+            api.queryAsOwner(
+                "select from pg_stat_activity where datname = current_database() and wait_event = 'relation'"
+            );
 
         // The table lock holds the request until the shutdown has begun.
         const { response, result } = await runAsOwner(api.databaseUrl, async (client) => {
             await client.query('begin; lock table card');
             const response = fetch(`${server.url}/v1/me`, { headers });
-            await expect.poll(server.getOutput, POLL_OPTIONS).toContain('/v1/me');
+            await expect.poll(listBlockedQueries, POLL_OPTIONS).not.toEqual([]);
             const result = server.stop();
             await expect.poll(server.getOutput, POLL_OPTIONS).toContain('Shutting down');
 
