@@ -14,7 +14,7 @@ export const eidCountrySchema = z.object({
     eidName: z.string(),
     browserMode: z.enum(['webview', 'system']),
     /** A page in the WebView can open another app only with a URL that starts with one of these. */
-    appSwitchPrefixes: z.array(z.string()),
+    appSwitchPrefixes: z.array(z.string()).default([]),
 });
 
 export const sessionSchema = z.object({
