@@ -2,6 +2,7 @@ import { SESSION_LIFETIME_DAYS } from '@ambocard/core';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import { ApiError } from '../http/apiError.ts';
+import { sendStatement } from './pipeline.ts';
 import { createPool } from './pool.ts';
 import { getQueryBuilder } from './queryBuilder.ts';
 import type { MemberTransaction, SessionTransaction, Transaction } from './transaction.ts';
@@ -23,6 +24,8 @@ interface RoleSwitchRow {
     memberId?: string | null;
 }
 
+const BEGIN = { text: 'begin' };
+
 const SWITCH_ROLE = {
     name: 'switch_role',
     text: `select now(), set_config('role', get_restricted_role(), true)`,
@@ -43,8 +46,7 @@ async function runRestrictedTransaction<Result>(
     });
 
     try {
-        // The connection is pipelined, so statements that are issued together share one round trip.
-        const [, { rows }] = await Promise.all([client.query('begin'), client.query(roleSwitch)]);
+        const [, { rows }] = await Promise.all([sendStatement(client, BEGIN), sendStatement(client, roleSwitch)]);
         const row = rows[0] as RoleSwitchRow;
         const result = await operation({ db: getQueryBuilder(client), now: new Date(row.now) }, row);
         await client.query('commit');

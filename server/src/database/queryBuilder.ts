@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
+import { sendStatement } from './pipeline.ts';
 import type { Tables } from './tables/tables.ts';
 
 const statementNames = new Map<string, string>();
@@ -14,7 +15,8 @@ function getStatementName(text: string): string {
 
 function createQueryBuilder(client: pg.PoolClient): Kysely<Tables> {
     const connection = {
-        query: (text: string, values: unknown[]) => client.query({ name: getStatementName(text), text, values }),
+        query: (text: string, values: unknown[]) =>
+            sendStatement(client, { name: getStatementName(text), text, values }),
         release: () => undefined,
         // The cast drops the cursor overload of `query`, which a pipelined connection does not support.
     } as unknown as PostgresPoolClient;

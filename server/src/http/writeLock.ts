@@ -10,10 +10,11 @@ import { ApiError } from './apiError.ts';
 export async function acquireWriteLock(transaction: SessionTransaction): Promise<void> {
     const { db, memberId, sessionId } = transaction;
 
-    await acquireAdvisoryLock(transaction, memberId);
-
-    // A statement of its own, so that it sees what the previous holder of the lock committed.
-    const session = await db.selectFrom('session').select('id').where('id', '=', sessionId).executeTakeFirst();
+    const [, session] = await Promise.all([
+        acquireAdvisoryLock(transaction, memberId),
+        // A statement of its own, so that it sees what the previous holder of the lock committed.
+        db.selectFrom('session').select('id').where('id', '=', sessionId).executeTakeFirst(),
+    ]);
 
     if (!session) {
         throw new ApiError('unauthenticated', `sessionId=${sessionId} ended while the write waited for its lock`);
