@@ -5,10 +5,12 @@ import { fontFamilies, radii, typography } from './tokens.ts';
 export type PaperTheme = MD3Theme & { colors: Colors };
 
 function createPaperTheme(baseTheme: MD3Theme, colors: Colors): PaperTheme {
+    const paperFonts = configureFonts({ config: { fontFamily: fontFamilies.regular, letterSpacing: 0 } });
+
     return {
         ...baseTheme,
         roundness: radii.control,
-        fonts: { ...configureFonts({ config: { fontFamily: fontFamilies.regular, letterSpacing: 0 } }), ...typography },
+        fonts: { ...paperFonts, ...typography, bodySmall: { ...paperFonts.bodySmall, ...typography.bodySmall } },
         colors: {
             ...baseTheme.colors,
             ...colors,
