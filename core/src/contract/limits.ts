@@ -7,6 +7,7 @@ export const LIMITS = {
     sessionsPerMember: 20,
     openRelationsPerMember: 10_000,
     requestsPerDay: 500,
+    reportsPerDay: 100,
     callsPerMinute: 600,
     failedCodeLookupsPerHour: 100,
     relationsPerBatch: 200,

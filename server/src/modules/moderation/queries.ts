@@ -63,6 +63,17 @@ export async function deleteOwnBlock({ db, memberId }: MemberTransaction, blockI
     return result.numDeletedRows === 1n;
 }
 
+export async function countDailyReports({ db, memberId }: MemberTransaction): Promise<number> {
+    const { reportCount } = await db
+        .selectFrom('report')
+        .select(sql<number>`count(*)`.as('reportCount'))
+        .where('reporterId', '=', memberId)
+        .where(sql<boolean>`created_at > now() - interval '24 hours'`)
+        .executeTakeFirstOrThrow();
+
+    return reportCount;
+}
+
 export async function insertReport(
     { db, memberId }: MemberTransaction,
     reportedSubjectId: string,

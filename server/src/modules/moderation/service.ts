@@ -1,11 +1,11 @@
 import type { MemberTransaction } from '../../database/transaction.ts';
-import { ApiError } from '../../http/apiError.ts';
+import { ApiError, assertBelowLimit } from '../../http/apiError.ts';
 import { findMemberIdBySubject } from '../members/queries.ts';
 import { lockMemberPair } from '../members/service.ts';
 import { enqueueChangeNotification } from '../notifications/enqueue.ts';
 import { listPairRelations, lockRelations } from '../relations/queries.ts';
 import { closeRelations, getCounterpartSubjectId, getRelationSide } from '../relations/service.ts';
-import { deleteOwnBlock, insertBlock, insertReport } from './queries.ts';
+import { countDailyReports, deleteOwnBlock, insertBlock, insertReport } from './queries.ts';
 
 async function endPairRelations(transaction: MemberTransaction, counterpartId: string): Promise<void> {
     await lockMemberPair(transaction, counterpartId);
@@ -44,5 +44,6 @@ export async function reportCounterpart(
 ): Promise<void> {
     const relation = await getRelationSide(transaction, relationId);
 
+    assertBelowLimit('reportsPerDay', await countDailyReports(transaction));
     await insertReport(transaction, await getCounterpartSubjectId(transaction, relation), reason);
 }
