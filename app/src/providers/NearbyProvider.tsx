@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useStore, type StoreApi } from 'zustand';
+import { getServerTime } from '../runtime/serverClock.ts';
 import { useRuntime } from '../runtime/useRuntime.ts';
 import { useIsForeground } from '../services/appState/useIsForeground.ts';
 import { useServices } from '../services/servicesContext.ts';
@@ -32,13 +33,13 @@ export function NearbyProvider({ children }: PropsWithChildren): ReactElement {
             return undefined;
         }
 
-        const timer = setTimeout(() => store.setState(HIDDEN_STATE), Math.max(0, visibleUntil - Date.now()));
+        const timer = setTimeout(() => store.setState(HIDDEN_STATE), Math.max(0, visibleUntil - getServerTime()));
 
         return () => clearTimeout(timer);
     }, [isForeground, store, visibleUntil]);
 
     useEffect(() => {
-        const isVisible = visibleUntil !== null && visibleUntil > Date.now();
+        const isVisible = visibleUntil !== null && visibleUntil > getServerTime();
 
         return isVisible && isForeground && isOnline ? startPingLoop({ store, location, callApi }) : undefined;
     }, [callApi, isForeground, isOnline, location, store, visibleUntil]);

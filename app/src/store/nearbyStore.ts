@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-/** Times are epoch milliseconds on the phone's clock. */
 export const nearbyStateSchema = z.object({
-    /** Null while the member is not visible. */
+    /** Epoch milliseconds on the server's clock. Null while the member is not visible. */
     visibleUntil: z.number().nullable(),
+    /** Epoch milliseconds on the phone's clock. */
     nextPingTime: z.number(),
     /** `stored` means that the server has a position for this visibility period. */
     positionStatus: z.enum(['locating', 'noFix', 'sendFailed', 'stored']),
@@ -12,8 +12,9 @@ export const nearbyStateSchema = z.object({
 
 export type NearbyState = z.infer<typeof nearbyStateSchema>;
 
-export const HIDDEN_STATE: NearbyState = { visibleUntil: null, nextPingTime: 0, positionStatus: 'locating' };
+/** Leaves `nextPingTime` as it is, because the ping interval spans visibility periods. */
+export const HIDDEN_STATE: Omit<NearbyState, 'nextPingTime'> = { visibleUntil: null, positionStatus: 'locating' };
 
 export function createNearbyStore(): StoreApi<NearbyState> {
-    return createStore(() => HIDDEN_STATE);
+    return createStore(() => ({ ...HIDDEN_STATE, nextPingTime: 0 }));
 }

@@ -7,6 +7,7 @@ import { Button } from '../../components/atoms/Button.tsx';
 import { Column } from '../../components/atoms/Column.tsx';
 import { SelectField } from '../../components/atoms/SelectField.tsx';
 import { formatDateTime } from '../../formatting/dates.ts';
+import { getServerDate } from '../../runtime/serverClock.ts';
 import { useServices } from '../../services/servicesContext.ts';
 import { useColors } from '../../theme/useColors.ts';
 import { calculateReusableExpiry, getLatestReusableExpiry } from './reusableExpiry.ts';
@@ -15,7 +16,7 @@ export function ReusableInviteForm({ onSubmit }: { onSubmit: (expiresAt: Date) =
     const { t } = useTranslation('invites');
     const { Calendar } = useServices().datePicker;
     const colors = useColors();
-    const [now] = useState(() => new Date());
+    const [now] = useState(getServerDate);
     const [lastDay, setLastDay] = useState(() => addDays(now, 1));
     const [isCalendarOpen, setIsCalendarOpen] = useState(false);
     const expiresAt = calculateReusableExpiry(lastDay, now);

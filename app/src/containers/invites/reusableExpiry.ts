@@ -3,7 +3,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { min } from 'date-fns/min';
 import { subMinutes } from 'date-fns/subMinutes';
 
-/** The server applies the limit by its own clock, which the phone's can be ahead of. */
+/** The server applies the limit by its own clock, which the app only estimates. */
 const CLOCK_SKEW_MINUTES = 5;
 
 export function getLatestReusableExpiry(now: Date): Date {

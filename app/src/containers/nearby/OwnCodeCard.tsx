@@ -6,9 +6,10 @@ import { OutcomeView } from '../../components/molecules/OutcomeView.tsx';
 import { OutlinedCard } from '../../components/molecules/OutlinedCard.tsx';
 import { formatCountdown } from '../../formatting/dates.ts';
 import { formatInviteTerms } from '../../formatting/invites.ts';
+import { getServerTime } from '../../runtime/serverClock.ts';
+import { useClockValue } from '../../runtime/useClockValue.ts';
 import { useIsOnline } from '../../store/hooks.ts';
 import { InviteQrCode } from '../invites/InviteQrCode.tsx';
-import { useCountdownText } from './useCountdownText.ts';
 import { useOwnCode } from './useOwnCode.ts';
 
 export function OwnCodeCard({ isActive }: { isActive: boolean }): ReactElement {
@@ -17,12 +18,12 @@ export function OwnCodeCard({ isActive }: { isActive: boolean }): ReactElement {
     const { invite, errorMessage, createCode } = useOwnCode(isActive);
 
     function formatCaption(shownInvite: Invite): string {
-        const countdown = formatCountdown(Date.parse(shownInvite.expiresAt) - Date.now());
+        const countdown = formatCountdown(Date.parse(shownInvite.expiresAt) - getServerTime());
 
         return isOnline && isActive ? t('code.renewal', { countdown }) : formatInviteTerms(shownInvite);
     }
 
-    const caption = useCountdownText(() => invite && formatCaption(invite));
+    const caption = useClockValue(() => invite && formatCaption(invite));
 
     if (invite === undefined && !isOnline) {
         return (

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '../../components/molecules/SwitchRow.tsx';
 import { formatTimeLeft } from '../../formatting/dates.ts';
-import { useCountdownText } from './useCountdownText.ts';
+import { useClockValue } from '../../runtime/useClockValue.ts';
 
 interface VisibilitySwitchProps {
-    /** Epoch milliseconds, or null while the member is not visible. */
+    /** Epoch milliseconds on the server's clock, or null while the member is not visible. */
     visibleUntil: number | null;
     canStart: boolean;
     onChange: (isVisible: boolean) => Promise<void>;
@@ -15,9 +15,7 @@ interface VisibilitySwitchProps {
 export function VisibilitySwitch({ visibleUntil, canStart, onChange }: VisibilitySwitchProps): ReactElement {
     const { t } = useTranslation('nearby');
     const isVisible = visibleUntil !== null;
-    const subtitle = useCountdownText(() =>
-        isVisible ? formatTimeLeft(new Date(visibleUntil)) : t('visibility.hint')
-    );
+    const subtitle = useClockValue(() => (isVisible ? formatTimeLeft(new Date(visibleUntil)) : t('visibility.hint')));
 
     return (
         <SwitchRow

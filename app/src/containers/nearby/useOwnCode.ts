@@ -1,5 +1,4 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatError } from '../../formatting/errors.ts';
 import { useRuntime } from '../../runtime/useRuntime.ts';
 import { useInvites, useIsOnline } from '../../store/hooks.ts';
@@ -13,7 +12,6 @@ interface OwnCode {
 
 /** Returns the invite to show as a QR code. While `isActive`, it creates another when one is used or expires. */
 export function useOwnCode(isActive: boolean): OwnCode {
-    const { t } = useTranslation('nearby');
     const { callApi } = useRuntime();
     const isOnline = useIsOnline();
     const invites = useInvites().filter((invite) => !invite.isRevocationPending);
@@ -26,16 +24,11 @@ export function useOwnCode(isActive: boolean): OwnCode {
     const createCode = useCallback(async () => {
         try {
             setErrorMessage(null);
-
-            const { expiresAt } = await callApi('createInvite', { body: { kind: 'qr' } });
-
-            if (Date.parse(expiresAt) <= Date.now()) {
-                setErrorMessage(t('code.clockAhead'));
-            }
+            await callApi('createInvite', { body: { kind: 'qr' } });
         } catch (error) {
             setErrorMessage(formatError(error));
         }
-    }, [callApi, t]);
+    }, [callApi]);
 
     useEffect(() => {
         if (needsCode) {

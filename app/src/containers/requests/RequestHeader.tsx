@@ -10,6 +10,7 @@ import { Tag } from '../../components/atoms/Tag.tsx';
 import { AvatarPair } from '../../components/molecules/AvatarPair.tsx';
 import { Banner } from '../../components/molecules/Banner.tsx';
 import { formatAgeBand } from '../../formatting/members.ts';
+import { getServerDate } from '../../runtime/serverClock.ts';
 import { useProfile } from '../../store/hooks.ts';
 
 interface RequestHeaderProps {
@@ -22,7 +23,7 @@ interface RequestHeaderProps {
 export function RequestHeader({ title, counterpart, isPendingSync }: RequestHeaderProps): ReactElement {
     const { t } = useTranslation(['requests', 'common']);
     const { member } = useProfile();
-    const ownAge = calculateAge(member.birthDate, new Date());
+    const ownAge = calculateAge(member.birthDate, getServerDate());
     const counterpartAgeGroup = ownAge < ADULT_AGE ? 'adult' : 'minor';
 
     return (

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { createLogger } from '../../runtime/logger.ts';
+import { getServerTime } from '../../runtime/serverClock.ts';
 import type { Unsubscribe } from '../../services/unsubscribe.ts';
 import { nearbyStateSchema, type NearbyState } from '../../store/nearbyStore.ts';
 import type { MemberStorage } from '../memberStorage.ts';
@@ -17,7 +18,7 @@ export function persistNearbyState(store: StoreApi<NearbyState>, storage: Member
     async function restoreState(): Promise<void> {
         const state = await storage.readEntry(ENTRY_NAME, nearbyStateSchema);
 
-        if (state?.visibleUntil && state.visibleUntil > Date.now()) {
+        if (state?.visibleUntil && state.visibleUntil > getServerTime()) {
             store.setState(state);
         }
     }

@@ -73,7 +73,8 @@ export function startPingLoop({ store, location, callApi }: PingLoopDependencies
         }
     }
 
-    schedulePing(store.getState().nextPingTime - Date.now());
+    // The upper bound applies when the phone's clock has been set back.
+    schedulePing(Math.min(store.getState().nextPingTime - Date.now(), PING_INTERVAL_MS));
 
     return () => {
         isStopped = true;

@@ -4,6 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { setClockTime } from '../../support/clock.ts';
 import { renderNearbyTab, submitRequestForm } from '../../support/nearbyTab.ts';
 import { openTab, pressButton, pressControl } from '../../support/screenActions.ts';
+import { waitForRequest } from '../../support/sentRequests.ts';
 
 const SWITCH_NAME = 'Visible for 15 min';
 const DENIED_MESSAGE = 'Nearby needs location; you can still use QR';
@@ -50,6 +51,17 @@ describe('visibility', () => {
         await renderVisible();
 
         expect(screen.getByText('15 min left')).toBeOnTheScreen();
+    });
+
+    test("sends the position when the phone's clock is an hour ahead", async () => {
+        const app = await renderVisible(({ stub }) => {
+            stub.setClockOffset(-60 * 60_000);
+            stub.setResponse('startNearbyVisibility', {
+                visibleUntil: new Date(Date.now() - 45 * 60_000).toISOString(),
+            });
+        });
+
+        expect(await waitForRequest(app, 'sendNearbyPing')).toBeDefined();
     });
 
     test("sends the phone's position", async () => {

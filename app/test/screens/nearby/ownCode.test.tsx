@@ -45,12 +45,17 @@ test('renews the code when it expires', async () => {
     expect(await screen.findByText(ANY_CODE)).not.toHaveTextContent(formatCode(expiringInvite.code));
 });
 
-test("points to the phone's clock when a new code has already expired", async () => {
-    const expiredInvite = buildInvite({ kind: 'qr', expiresAt: '2020-01-01T00:00:00.000Z' });
+test("counts down by the server's clock when the phone's is an hour ahead", async () => {
+    const invite = buildInvite({ kind: 'qr', expiresAt: new Date(Date.now() - 55 * 60_000).toISOString() });
 
-    await renderNearbyTab({ prepare: ({ stub }) => stub.setResponse('createInvite', expiredInvite) });
+    await renderNearbyTab({
+        prepare({ stub }) {
+            stub.setClockOffset(-60 * 60_000);
+            stub.setResponse('createInvite', invite);
+        },
+    });
 
-    expect(await screen.findByText(/clock is ahead/)).toBeOnTheScreen();
+    expect(await screen.findByText(/renews in [3-5]:\d\d$/)).toBeOnTheScreen();
 });
 
 test('creates the code on a retry after a server error', async () => {

@@ -16,13 +16,13 @@ interface MemberInRange extends Omit<NearbyCandidate, 'age'> {
     birthDate: string;
 }
 
-/** Starts a visibility period, which has no position until its first ping. */
+/** Starts a visibility period without a position. `pingedAt` stays, so the ping interval spans periods. */
 export async function resetOwnPing(
     { db, memberId }: MemberTransaction,
     handle: string,
     visibleUntil: Date
 ): Promise<void> {
-    const ping = { handle, visibleUntil, lat: null, lng: null, pingedAt: null };
+    const ping = { handle, visibleUntil, lat: null, lng: null };
 
     await db
         .insertInto('nearbyPing')
@@ -49,6 +49,15 @@ export async function updateOwnPosition(
     { lat, lng }: Position
 ): Promise<void> {
     await db.updateTable('nearbyPing').set({ lat, lng, pingedAt: now }).where('memberId', '=', memberId).execute();
+}
+
+/** Ends the visibility period and erases the position. The row keeps `pingedAt` until the cleanup job deletes it. */
+export async function expireOwnPing({ db, memberId, now }: MemberTransaction): Promise<void> {
+    await db
+        .updateTable('nearbyPing')
+        .set({ visibleUntil: now, lat: null, lng: null })
+        .where('memberId', '=', memberId)
+        .execute();
 }
 
 export async function deleteOwnPing({ db, memberId }: MemberTransaction): Promise<void> {

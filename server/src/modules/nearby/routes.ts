@@ -1,12 +1,12 @@
 import type { FastifyInstance } from 'fastify';
 import { addReadRoute, addWriteRoute } from '../../http/routing.ts';
-import { deleteOwnPing } from './queries.ts';
+import { expireOwnPing } from './queries.ts';
 import { getVisibility, listNearbyMembers, savePing, startVisibility } from './service.ts';
 
 export function addNearbyRoutes(server: FastifyInstance): void {
     addWriteRoute(server, 'startNearbyVisibility', { write: startVisibility, read: getVisibility });
 
-    addWriteRoute(server, 'endNearbyVisibility', { write: deleteOwnPing });
+    addWriteRoute(server, 'endNearbyVisibility', { write: expireOwnPing });
 
     addWriteRoute(server, 'sendNearbyPing', { write: (transaction, { body }) => savePing(transaction, body) });
 

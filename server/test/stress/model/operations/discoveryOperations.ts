@@ -77,8 +77,8 @@ export const sendPing = {
     arbitraries: { selector: selectorArbitrary, position: fc.constantFrom(...POSITIONS) },
     // The minimum interval between pings runs on real time, so a second ping waits for a time shift.
     selectTarget(model, { selector }) {
-        const hasJustPinged = (member) => findVisibilityPeriod(model, member)?.pingedAt > model.now - MINUTE_MS;
-        const members = model.members.filter((member) => !hasJustPinged(member));
+        const pingedPeriods = model.visibilityPeriods.filter(({ pingedAt }) => pingedAt > model.now - MINUTE_MS);
+        const members = model.members.filter((member) => !pingedPeriods.some(({ owner }) => owner === member));
         const member = selectMatchingItem(members, (candidate) => findVisibilityPeriod(model, candidate), selector);
 
         return member && { member };
