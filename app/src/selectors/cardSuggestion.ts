@@ -1,13 +1,12 @@
 import {
     findMissingCategories,
     isContactCategory,
-    listCategories,
     type Card,
     type FieldCategory,
     type Profile,
     type Purpose,
 } from '@ambocard/core';
-import { getCardFields } from './cards.ts';
+import { getCardCategories } from './cards.ts';
 
 /** Returns the card to preselect for an offer: one that suits the request and shares little. */
 export function suggestCard(
@@ -15,13 +14,22 @@ export function suggestCard(
     requiredCategories: readonly FieldCategory[],
     purpose?: Purpose
 ): Card | undefined {
-    const getCategories = (card: Card): FieldCategory[] => listCategories(getCardFields(card, fields));
+    function coversRequest(card: Card): boolean {
+        return findMissingCategories(requiredCategories, getCardCategories(card, fields)).length === 0;
+    }
+
+    // A new account's only non-empty card is Dating, which would give a stranger the member's exact age by default.
+    function isSuggestible(card: Card): boolean {
+        return card.presetKey !== 'dating' || (requiredCategories.length > 0 && coversRequest(card));
+    }
+
     const preferences: ((card: Card) => boolean)[] = [
-        (card) => findMissingCategories(requiredCategories, getCategories(card)).length === 0,
-        (card) => getCategories(card).some(isContactCategory),
+        coversRequest,
+        (card) => card.presetKey !== 'dating',
+        (card) => getCardCategories(card, fields).some(isContactCategory),
         (card) => card.purpose === purpose,
     ];
-    let candidates = cards.filter((card) => card.fieldIds.length > 0);
+    let candidates = cards.filter((card) => card.fieldIds.length > 0 && isSuggestible(card));
 
     // In order of importance, each preference narrows the candidates unless none of them meets it.
     for (const meetsPreference of preferences) {

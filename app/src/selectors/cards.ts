@@ -1,9 +1,21 @@
-import { type Card, type Field, isOpenStatus, listCategories, type Relation, wouldEndRelation } from '@ambocard/core';
+import {
+    type Card,
+    type Field,
+    type FieldCategory,
+    isOpenStatus,
+    listCategories,
+    type Relation,
+    wouldEndRelation,
+} from '@ambocard/core';
 
 type CardContent = Pick<Card, 'id' | 'fieldIds'>;
 
 export function getCardFields(card: CardContent, fields: readonly Field[]): Field[] {
     return fields.filter((field) => card.fieldIds.includes(field.id));
+}
+
+export function getCardCategories(card: CardContent | undefined, fields: readonly Field[]): FieldCategory[] {
+    return card ? listCategories(getCardFields(card, fields)) : [];
 }
 
 /** Returns the pending and active relations in which the member offers or shares one of `cards`. */
@@ -20,7 +32,7 @@ export function findEndingRelations(
     fields: readonly Field[]
 ): Relation[] {
     return changedCards.flatMap((card) => {
-        const remainingCategories = listCategories(getCardFields(card, fields));
+        const remainingCategories = getCardCategories(card, fields);
 
         return findRelationsUsingCards(relations, [card]).filter((relation) =>
             wouldEndRelation(relation, remainingCategories)

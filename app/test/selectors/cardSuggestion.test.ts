@@ -16,3 +16,11 @@ test('otherwise prefers the smallest card with a contact detail', () => {
 test('never suggests an empty card', () => {
     expect(suggestCard(buildProfile({ cards: [buildCard({ fieldIds: [] })] }), [])).toBeUndefined();
 });
+
+test.each([[[]], [['phone']]])('does not fall back on the Dating preset for the categories %j', (categories) => {
+    expect(suggestCard(buildProfile({ cards: [SAMPLE_CARDS.dating] }), categories)).toBeUndefined();
+});
+
+test('suggests the Dating preset when no other card covers the required categories', () => {
+    expect(suggestCard(buildProfile(), ['age'])).toEqual(SAMPLE_CARDS.dating);
+});

@@ -2,7 +2,6 @@ import {
     calculateExpiry,
     findMissingCategories,
     getOfferedExpiries,
-    listCategories,
     wouldEndRelation,
     type Card,
     type Relation,
@@ -18,7 +17,7 @@ import { formatCategoryList } from '../../formatting/fields.ts';
 import { formatShortName } from '../../formatting/relations.ts';
 import { getServerDate } from '../../runtime/serverClock.ts';
 import { useEnqueue } from '../../runtime/useEnqueue.ts';
-import { getCardFields } from '../../selectors/cards.ts';
+import { getCardCategories } from '../../selectors/cards.ts';
 import { useProfile } from '../../store/hooks.ts';
 import { useEndingConfirmation } from '../cards/useEndingConfirmation.ts';
 import { CardOptions } from '../requests/CardOptions.tsx';
@@ -58,7 +57,7 @@ export function ChangeCardContainer({ relation, onEditCard, onDone }: ChangeCard
     const [cardId, setCardId] = useState(relation.ownCardId);
     const card = cards.find(({ id }) => id === cardId);
     const name = formatShortName(relation.counterpart);
-    const categories = card ? listCategories(getCardFields(card, fields)) : [];
+    const categories = getCardCategories(card, fields);
     const isEnding = wouldEndRelation(relation, categories);
 
     async function changeCard(): Promise<void> {

@@ -1,10 +1,10 @@
-import { findMissingCategories, listCategories, type Card, type FieldCategory } from '@ambocard/core';
+import { findMissingCategories, type Card, type FieldCategory } from '@ambocard/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/atoms/Button.tsx';
 import { CardTile } from '../../components/molecules/CardTile.tsx';
 import { formatCategoryList } from '../../formatting/fields.ts';
-import { getCardFields } from '../../selectors/cards.ts';
+import { getCardCategories } from '../../selectors/cards.ts';
 import { useProfile } from '../../store/hooks.ts';
 
 export interface CardOptionsProps {
@@ -27,10 +27,7 @@ export function CardOptions({
 
     function renderCard(card: Card): ReactElement {
         const isEmpty = card.fieldIds.length === 0;
-        const missingCategories = findMissingCategories(
-            requiredCategories,
-            listCategories(getCardFields(card, fields))
-        );
+        const missingCategories = findMissingCategories(requiredCategories, getCardCategories(card, fields));
         const warning =
             missingCategories.length > 0
                 ? t('card.lacks', { categories: formatCategoryList(missingCategories) })

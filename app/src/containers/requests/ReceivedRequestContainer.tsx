@@ -1,4 +1,4 @@
-import { findMissingCategories, listCategories } from '@ambocard/core';
+import { findMissingCategories } from '@ambocard/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/atoms/Button.tsx';
@@ -8,7 +8,7 @@ import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
 import { formatCategoryList } from '../../formatting/fields.ts';
 import { formatMemberName } from '../../formatting/members.ts';
 import { formatShortName, getRequestStage } from '../../formatting/relations.ts';
-import { getCardFields } from '../../selectors/cards.ts';
+import { getCardCategories } from '../../selectors/cards.ts';
 import { suggestCard } from '../../selectors/cardSuggestion.ts';
 import { findUnmetRequestCriteria } from '../../selectors/requests.ts';
 import { useProfile } from '../../store/hooks.ts';
@@ -41,7 +41,7 @@ export function ReceivedRequestContainer({ request, onEditCard }: ReceivedReques
     const isRecipient = request.direction === 'incoming';
     const card =
         profile.cards.find(({ id }) => id === cardId) ?? suggestCard(profile, requestedCategories, request.purpose);
-    const ownCategories = card ? listCategories(getCardFields(card, profile.fields)) : [];
+    const ownCategories = getCardCategories(card, profile.fields);
     const missingCategories = isRecipient ? findMissingCategories(requestedCategories, ownCategories) : [];
     const isMismatch = card !== undefined && missingCategories.length > 0;
     const unmetCriteria = findUnmetRequestCriteria(request, profile.criteria);
