@@ -177,6 +177,25 @@ describe('a counter-offer', () => {
         expect(await recipient.getRelation(relationId)).toMatchObject({ responder: 'self', ownCardId: null });
     });
 
+    test("can answer the requester's changed offer, although the earlier offer had one", async () => {
+        const { requester, recipient, requesterCard, recipientCard, relationId } = await createCounterOffer();
+        await requester.editCard(requesterCard, { durationDays: 3 });
+
+        const relation = await recipient.sendCounterOffer(await recipient.getRelation(relationId), recipientCard);
+
+        expect(relation.responder).toBe('counterpart');
+    });
+
+    test('lapses 7 days after the original request', async () => {
+        const { recipient, recipientCard, relation } = await api.createPendingRelation();
+        await api.shiftTime({ days: 6 });
+        await recipient.sendCounterOffer(relation, recipientCard);
+
+        await api.shiftTime({ days: 1 });
+
+        expect((await recipient.getRelation(relation.id)).status).toBe('expired');
+    });
+
     test('needs new consent after its card is edited', async () => {
         const { requester, recipient, requesterCard, recipientCard, relation } = await createCounterOffer();
 
