@@ -1,8 +1,8 @@
 import { isOpenStatus, type Criteria } from '@ambocard/core';
 import type { RelationView } from '../sync/views.ts';
-import { findUnmetRequestCriteria, isAwaitingAnswer } from './requests.ts';
+import { isAwaitingAnswer, isBelowCriteria } from './requests.ts';
 
-export interface RelationGroups {
+interface RelationGroups {
     /** Those that await the member's answer come first, then the newest. */
     pending: RelationView[];
     belowCriteria: RelationView[];
@@ -21,23 +21,22 @@ export function groupOpenRelations(relations: RelationView[], criteria: Criteria
     const collator = new Intl.Collator(language);
     const requests = relations.filter((relation) => relation.status === 'pending').sort(compareRequests);
 
-    function isBelowCriteria(request: RelationView): boolean {
-        return (
-            request.direction === 'incoming' &&
-            isAwaitingAnswer(request) &&
-            findUnmetRequestCriteria(request, criteria).length > 0
-        );
-    }
-
     return {
-        pending: requests.filter((request) => !isBelowCriteria(request)),
-        belowCriteria: requests.filter(isBelowCriteria),
+        pending: requests.filter((request) => !isBelowCriteria(request, criteria)),
+        belowCriteria: requests.filter((request) => isBelowCriteria(request, criteria)),
         active: relations
             .filter((relation) => relation.status === 'active')
             .sort((first, second) =>
                 collator.compare(first.counterpart.legalName ?? '', second.counterpart.legalName ?? '')
             ),
     };
+}
+
+/** Returns the requests and counter-offers that await the member's answer and are not delivered silently. */
+export function listWaitingRequests(relations: RelationView[], criteria: Criteria): RelationView[] {
+    return relations
+        .filter((relation) => isAwaitingAnswer(relation) && !isBelowCriteria(relation, criteria))
+        .sort(compareRequests);
 }
 
 /** Returns the closed relations, most recently closed first. */

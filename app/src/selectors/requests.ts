@@ -19,3 +19,17 @@ export function findUnmetRequestCriteria(
         meetsMinAge: counterpart.meetsMinAge,
     });
 }
+
+/** Returns whether a request is delivered silently. A counter-offer never is, as it answers the member's own request. */
+export function isBelowCriteria(request: RelationView, criteria: Criteria): boolean {
+    return (
+        request.direction === 'incoming' &&
+        isAwaitingAnswer(request) &&
+        findUnmetRequestCriteria(request, criteria).length > 0
+    );
+}
+
+/** Returns whether the counterpart is unknown, because the request was made offline from a code and is still queued. */
+export function isCounterpartUnknown({ counterpart }: Relation): boolean {
+    return counterpart.ageBand === null && !counterpart.isDeleted;
+}
