@@ -8,8 +8,7 @@ import { useHeader } from '../navigation/useHeader.tsx';
 export function RelationsScreen({ navigation }: TabScreenProps<'Relations'>): ReactElement {
     const { t } = useTranslation(['relations', 'common']);
     const [isMenuVisible, setIsMenuVisible] = useState(false);
-    // The member's own code is at the top of the Nearby tab.
-    const openNearby = (): void => navigation.navigate('Nearby');
+    const openOwnCode = (): void => navigation.navigate('OwnCode');
 
     useHeader(t('common:tabs.relations'), {
         icon: 'userAdd',
@@ -24,14 +23,15 @@ export function RelationsScreen({ navigation }: TabScreenProps<'Relations'>): Re
                 onOpenPastRelations={() => navigation.navigate('PastRelations')}
                 onOpenContactLinks={() => navigation.navigate('ContactLinks')}
                 onOpenPendingChanges={() => navigation.navigate('PendingChanges')}
-                onOpenNearby={openNearby}
+                onOpenOwnCode={openOwnCode}
+                onOpenNearby={() => navigation.navigate('Nearby')}
             />
             <ActionSheet
                 visible={isMenuVisible}
                 title={t('add.title')}
                 actions={[
                     { icon: 'scan', label: t('add.scan'), onPress: () => navigation.navigate('Scanner') },
-                    { icon: 'qrCode', label: t('add.showCode'), onPress: openNearby },
+                    { icon: 'qrCode', label: t('add.showCode'), onPress: openOwnCode },
                     { icon: 'link', label: t('add.invite'), onPress: () => navigation.navigate('Invites') },
                     { icon: 'keyboard', label: t('add.enterCode'), onPress: () => navigation.navigate('EnterCode') },
                 ]}

@@ -3,36 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/atoms/Button.tsx';
 import { RoundAction } from '../../components/atoms/RoundAction.tsx';
 import { Row } from '../../components/atoms/Row.tsx';
-import { useConfirm } from '../../components/molecules/DialogProvider.tsx';
 import { InfoBox } from '../../components/molecules/InfoBox.tsx';
 import { OutcomeView } from '../../components/molecules/OutcomeView.tsx';
 import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
 import { formatInviteTerms } from '../../formatting/invites.ts';
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
 import { useCopyText } from '../../services/clipboard/useCopyText.ts';
 import { useQrImageSharing } from '../../services/sharing/useQrImageSharing.ts';
 import { useInvites } from '../../store/hooks.ts';
 import { InviteQrCode } from './InviteQrCode.tsx';
+import { useRevokeInvite } from './useRevokeInvite.ts';
 import { useShareInvite } from './useShareInvite.ts';
 
 export function InviteDetailContainer({ code, onClose }: { code: string; onClose: () => void }): ReactElement {
     const { t } = useTranslation(['invites', 'common']);
     const invite = useInvites().find((candidate) => candidate.code === code && !candidate.isRevocationPending);
-    const confirm = useConfirm();
-    const enqueue = useEnqueue();
+    const revokeInvite = useRevokeInvite();
     const copyText = useCopyText();
     const shareInvite = useShareInvite();
     const { getRef, shareImage } = useQrImageSharing('ambocard-invite.png');
 
-    async function revokeInvite(): Promise<void> {
-        const isConfirmed = await confirm({
-            title: t('revoke.title'),
-            message: t('revoke.message'),
-            confirmLabel: t('revoke.action'),
-            destructive: true,
-        });
-
-        if (isConfirmed && (await enqueue('revokeInvite', { params: { code } }))) {
+    async function revokeAndClose(): Promise<void> {
+        if (await revokeInvite(code)) {
             onClose();
         }
     }
@@ -54,7 +45,7 @@ export function InviteDetailContainer({ code, onClose }: { code: string; onClose
             footer={
                 <>
                     <Button label={t('detail.shareLink')} onPress={() => shareInvite(invite)} />
-                    <Button variant="destructive" label={t('revoke.action')} onPress={revokeInvite} />
+                    <Button variant="destructive" label={t('revoke.action')} onPress={revokeAndClose} />
                 </>
             }
         >

@@ -20,7 +20,7 @@ export function InvitesContainer({ onOpenInvite }: { onOpenInvite: (code: string
     const mutate = useApiMutation();
     const shareInvite = useShareInvite();
     const isOnline = useIsOnline();
-    // The Nearby tab shows and renews the `qr` invite.
+    // OwnCodeCard shows and renews the `qr` invite.
     const invites = useInvites().filter((invite) => invite.kind !== 'qr');
     const [isFormOpen, setIsFormOpen] = useState(false);
 

@@ -6,7 +6,12 @@ import { OutcomeView } from '../../components/molecules/OutcomeView.tsx';
 import { useRuntime } from '../../runtime/useRuntime.ts';
 import { useSyncStatus } from '../../store/hooks.ts';
 
-export function NoRelationsView({ onOpenNearby }: { onOpenNearby: () => void }): ReactElement {
+interface NoRelationsViewProps {
+    onOpenOwnCode: () => void;
+    onOpenNearby: () => void;
+}
+
+export function NoRelationsView({ onOpenOwnCode, onOpenNearby }: NoRelationsViewProps): ReactElement {
     const { t } = useTranslation(['relations', 'common', 'errors']);
     const { refresh } = useRuntime();
     const { hasLoadedRelations, hasRefreshFailed, isOnline } = useSyncStatus();
@@ -14,7 +19,7 @@ export function NoRelationsView({ onOpenNearby }: { onOpenNearby: () => void }):
     if (hasLoadedRelations) {
         return (
             <OutcomeView illustration="empty" title={t('empty.title')} message={t('empty.message')}>
-                <Button icon="qrCode" label={t('add.showCode')} onPress={onOpenNearby} />
+                <Button icon="qrCode" label={t('add.showCode')} onPress={onOpenOwnCode} />
                 <Button icon="nearby" variant="outlined" label={t('empty.openNearby')} onPress={onOpenNearby} />
             </OutcomeView>
         );

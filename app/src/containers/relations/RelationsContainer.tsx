@@ -20,6 +20,7 @@ import { RelationRow } from './RelationRow.tsx';
 import { useRelationListItems, type PurposeFilter, type RelationListItem } from './useRelationListItems.ts';
 
 interface RelationsContainerProps {
+    onOpenOwnCode: () => void;
     onOpenNearby: () => void;
     onOpenRelation: (relationId: string) => void;
     onOpenPastRelations: () => void;
@@ -32,6 +33,7 @@ export function RelationsContainer({
     onOpenPastRelations,
     onOpenContactLinks,
     onOpenPendingChanges,
+    onOpenOwnCode,
     onOpenNearby,
 }: RelationsContainerProps): ReactElement {
     const { t } = useTranslation('relations');
@@ -74,7 +76,7 @@ export function RelationsContainer({
         return (
             <ScreenFrame onRefresh={refresh}>
                 {syncStatusBanner}
-                <NoRelationsView onOpenNearby={onOpenNearby} />
+                <NoRelationsView onOpenOwnCode={onOpenOwnCode} onOpenNearby={onOpenNearby} />
                 {pastRow}
             </ScreenFrame>
         );

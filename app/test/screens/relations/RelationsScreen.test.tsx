@@ -26,7 +26,7 @@ test('the empty state leads to the own code', async () => {
 
     await pressButton('Show my code');
 
-    expect(await screen.findByRole('button', { name: 'Scan a code' })).toBeOnTheScreen();
+    expect(await screen.findByRole('img', { name: 'Your QR code' })).toBeOnTheScreen();
 });
 
 test('a row shows the name, the own card, the expiry and the average rating', async () => {
