@@ -3,7 +3,7 @@ import { calculateInviteExpiry, NEARBY, type RouteResponse } from '@ambocard/cor
 import { addMinutes } from 'date-fns/addMinutes';
 import { buildInvite, buildTrustShare } from './sampleCodes.ts';
 import { buildCard } from './sampleProfile.ts';
-import { buildCounterpart, getTimeAfterDays } from './sampleRelations.ts';
+import { buildCounterpart, buildRecipientPreview, getTimeAfterDays } from './sampleRelations.ts';
 import { StubApiError, upsertRecord, type StubAccount, type StubHandlers } from './stubAccount.ts';
 
 export function createCredentials(account: StubAccount): RouteResponse<'createSession'> {
@@ -59,7 +59,8 @@ function createProfileHandlers(account: StubAccount): StubHandlers {
 function createCodeHandlers(account: StubAccount): StubHandlers {
     return {
         listInvites: () => ({ invites: account.invites }),
-        previewInvite: () => ({ ...buildCounterpart(), ageBand: '35–44', requiredCategories: [] }),
+        previewInvite: () => buildRecipientPreview(),
+        previewCounterpart: () => buildRecipientPreview(),
         createInvite({ body }) {
             const expiry = calculateInviteExpiry(body.kind, new Date(), body.expiresAt);
 

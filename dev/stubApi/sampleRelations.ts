@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { addFullDays, REQUEST_LIFETIME_DAYS, type Counterpart, type Relation } from '@ambocard/core';
+import {
+    addFullDays,
+    REQUEST_LIFETIME_DAYS,
+    type Counterpart,
+    type RecipientPreview,
+    type Relation,
+} from '@ambocard/core';
 import { buildField, SAMPLE_CARDS } from './sampleProfile.ts';
 
 const RELATION_AGE_DAYS = 2;
@@ -87,4 +93,10 @@ export function buildOutgoingRequest(overrides: Partial<Relation> = {}): Relatio
         acceptedAt: null,
         ...overrides,
     });
+}
+
+export function buildRecipientPreview(overrides: Partial<RecipientPreview> = {}): RecipientPreview {
+    const { firstName, ratingSummary } = buildCounterpart();
+
+    return { firstName, ageBand: '35–44', ratingSummary, requiredCategories: [], meetsMinAge: true, ...overrides };
 }

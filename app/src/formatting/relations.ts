@@ -1,15 +1,19 @@
 import type { Counterpart, Relation } from '@ambocard/core';
 import { i18n } from '../locales/i18n.ts';
-import { isAwaitingAnswer } from '../selectors/requests.ts';
+import { isAwaitingAnswer, isCounterpartUnknown } from '../selectors/requests.ts';
 import type { RelationView } from '../sync/views.ts';
 import { formatDate } from './dates.ts';
 import { formatMemberName } from './members.ts';
 
-export type RequestStage = 'received' | 'counterOfferReceived' | 'accepted' | 'sent' | 'counterOfferSent';
+export type RequestStage = 'received' | 'counterOfferReceived' | 'accepted' | 'queued' | 'sent' | 'counterOfferSent';
 
 /** Returns the step that a pending relation has reached, counting an answer that is still in the outbox. */
 export function getRequestStage(request: RelationView): RequestStage {
     const isIncoming = request.direction === 'incoming';
+
+    if (isCounterpartUnknown(request)) {
+        return 'queued';
+    }
 
     if (isAwaitingAnswer(request)) {
         return isIncoming ? 'received' : 'counterOfferReceived';
@@ -40,7 +44,7 @@ export function formatClosure({ status, acceptedAt, endedAt, createdAt }: Relati
         return i18n.t(acceptedAt === null ? 'relations:closure.lapsed' : 'relations:closure.expired', { date });
     }
 
-    return i18n.t(acceptedAt === null ? 'relations:closure.withdrawn' : 'relations:closure.ended', { date });
+    return i18n.t(acceptedAt === null ? 'relations:closure.closed' : 'relations:closure.ended', { date });
 }
 
 /** Returns the name to use in a sentence: the first name, or else the fullest one that the viewer may see. */

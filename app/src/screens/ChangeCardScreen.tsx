@@ -7,17 +7,16 @@ import { useHeader } from '../navigation/useHeader.tsx';
 
 export function ChangeCardScreen({ route, navigation }: AppScreenProps<'ChangeCard'>): ReactElement {
     const { t } = useTranslation('relations');
-    const closeScreen = (): void => navigation.goBack();
 
     useHeader(t('changeCard.title'));
 
     return (
-        <RelationLoader relationId={route.params.relationId} onClose={closeScreen}>
+        <RelationLoader relationId={route.params.relationId}>
             {(relation) => (
                 <ChangeCardContainer
                     relation={relation}
                     onEditCard={(cardId) => navigation.navigate('CardEditor', { cardId })}
-                    onDone={closeScreen}
+                    onDone={() => navigation.goBack()}
                 />
             )}
         </RelationLoader>

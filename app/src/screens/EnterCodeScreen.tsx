@@ -1,4 +1,3 @@
-import type { InvitePreview } from '@ambocard/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EnterCodeContainer } from '../containers/invites/EnterCodeContainer.tsx';
@@ -12,11 +11,11 @@ export function EnterCodeScreen({ navigation }: AppScreenProps<'EnterCode'>): Re
 
     useHeader(t('enterCode.title'));
 
-    function openRequest(inviteCode: string, preview?: InvitePreview): void {
-        // The member can leave this screen while the preview is loading.
+    function openRequest(inviteCode: string): void {
+        // The member can leave this screen while the code is being checked.
         if (navigation.isFocused()) {
             allowLeaving();
-            navigation.replace('SendRequest', { target: { inviteCode }, preview });
+            navigation.replace('SendRequest', { target: { inviteCode } });
         }
     }
 

@@ -5,10 +5,12 @@ import { ActiveRelationContainer } from '../containers/relations/ActiveRelationC
 import { ClosedRelationContainer } from '../containers/relations/ClosedRelationContainer.tsx';
 import { RelationLoader } from '../containers/relations/RelationLoader.tsx';
 import { ReceivedRequestContainer } from '../containers/requests/ReceivedRequestContainer.tsx';
+import { RejectedRequestContainer } from '../containers/requests/RejectedRequestContainer.tsx';
 import { SentRequestContainer } from '../containers/requests/SentRequestContainer.tsx';
+import { useRequestRejection } from '../containers/requests/useRequestRejection.ts';
 import type { AppScreenProps } from '../navigation/types.ts';
 import { useHeader } from '../navigation/useHeader.tsx';
-import { isAwaitingAnswer } from '../selectors/requests.ts';
+import { isAwaitingAnswer, isCounterpartUnknown } from '../selectors/requests.ts';
 import { useRelation } from '../store/hooks.ts';
 import type { RelationView } from '../sync/views.ts';
 
@@ -16,7 +18,9 @@ import type { RelationView } from '../sync/views.ts';
 export function RelationDetailScreen({ route, navigation }: AppScreenProps<'RelationDetail'>): ReactElement {
     const { t } = useTranslation(['relations', 'requests', 'common']);
     const { relationId } = route.params;
-    const status = useRelation(relationId)?.status;
+    const cachedRelation = useRelation(relationId);
+    const rejection = useRequestRejection(relationId);
+    const hasMenu = cachedRelation !== undefined && !isCounterpartUnknown(cachedRelation);
     const [isMenuVisible, setIsMenuVisible] = useState(false);
     const sharedActions = {
         onRate: () => navigation.navigate('Rate', { relationId }),
@@ -24,8 +28,10 @@ export function RelationDetailScreen({ route, navigation }: AppScreenProps<'Rela
     };
 
     useHeader(
-        status === 'pending' ? t('requests:title') : t('detail.title'),
-        status && { icon: 'more', label: t('common:actions.moreOptions'), onPress: () => setIsMenuVisible(true) }
+        rejection || cachedRelation?.status === 'pending' ? t('requests:title') : t('detail.title'),
+        hasMenu
+            ? { icon: 'more', label: t('common:actions.moreOptions'), onPress: () => setIsMenuVisible(true) }
+            : undefined
     );
 
     function renderContainer(relation: RelationView): ReactElement {
@@ -39,7 +45,7 @@ export function RelationDetailScreen({ route, navigation }: AppScreenProps<'Rela
                         onEditCard={(cardId) => navigation.navigate('CardEditor', { cardId })}
                     />
                 ) : (
-                    <SentRequestContainer request={relation} />
+                    <SentRequestContainer request={relation} onDiscarded={() => navigation.goBack()} />
                 );
             case 'active':
                 return (
@@ -63,8 +69,19 @@ export function RelationDetailScreen({ route, navigation }: AppScreenProps<'Rela
         }
     }
 
+    if (rejection) {
+        return (
+            <RejectedRequestContainer
+                rejection={rejection}
+                onOpenRelation={(existingId) => navigation.replace('RelationDetail', { relationId: existingId })}
+                onRetry={(recipient) => navigation.replace('SendRequest', recipient)}
+                onClose={() => navigation.goBack()}
+            />
+        );
+    }
+
     return (
-        <RelationLoader relationId={relationId} onClose={() => navigation.goBack()}>
+        <RelationLoader relationId={relationId}>
             {(relation) => (
                 <>
                     {renderContainer(relation)}

@@ -13,7 +13,7 @@ export function RelationNoteScreen({ route }: AppScreenProps<'RelationNote'>): R
     useHeader(t('note.title'));
 
     return (
-        <RelationLoader relationId={route.params.relationId} onClose={callbacks.onDone}>
+        <RelationLoader relationId={route.params.relationId}>
             {(relation) => <RelationNoteContainer {...callbacks} relation={relation} />}
         </RelationLoader>
     );

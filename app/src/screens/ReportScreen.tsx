@@ -13,7 +13,7 @@ export function ReportScreen({ route }: AppScreenProps<'Report'>): ReactElement 
     useHeader(t('report.title'));
 
     return (
-        <RelationLoader relationId={route.params.relationId} onClose={callbacks.onDone}>
+        <RelationLoader relationId={route.params.relationId}>
             {(relation) => <ReportContainer {...callbacks} relation={relation} />}
         </RelationLoader>
     );

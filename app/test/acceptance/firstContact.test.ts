@@ -14,7 +14,14 @@ import {
     verifyWithEid,
     waitUntilSynced,
 } from './support/appActions.ts';
-import { ALVA_EMAIL, buildIdentity, createAlva, createBo, fetchRelations } from './support/members.ts';
+import {
+    ALVA_EMAIL,
+    buildIdentity,
+    createActiveRelation,
+    createAlva,
+    createBo,
+    fetchRelations,
+} from './support/members.ts';
 import { closeApp, createPhone, openApp } from './support/phones.tsx';
 
 async function signUpWithPhoneNumber(phone, identity, phoneNumber) {
@@ -76,4 +83,16 @@ test('a date who is blocked after Stop sharing keeps no detail and cannot reques
     const invite = await alva.call('createInvite', { body: { kind: 'link' } });
     await act(async () => bo.phone.links.receiveUrl(invite.url));
     expect(await screen.findByText('Code expired')).toBeOnTheScreen();
+});
+
+test('a request to a counterpart leads to the relation that exists', async () => {
+    const { alva, bo } = await createActiveRelation();
+    const invite = await alva.call('createInvite', { body: { kind: 'link' } });
+    bo.phone.links.setInitialUrl(invite.url);
+    await openApp(bo.phone);
+
+    await pressButton('Send request');
+    await pressButton('Show this person');
+
+    expect(await screen.findByText(ALVA_EMAIL)).toBeOnTheScreen();
 });

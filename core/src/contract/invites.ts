@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { codeParamsSchema, timestampSchema } from './primitives.ts';
-import { memberPreviewSchema } from './profile.ts';
+import { recipientPreviewSchema } from './profile.ts';
 import type { RouteTable } from './routeDefinition.ts';
 
 const inviteKindSchema = z.enum(['qr', 'link', 'reusable']);
@@ -13,14 +13,8 @@ export const inviteSchema = z.object({
     expiresAt: timestampSchema,
 });
 
-const invitePreviewSchema = memberPreviewSchema.extend({
-    /** Whether the owner meets the caller's minAge, which an age band cannot decide. */
-    meetsMinAge: z.boolean(),
-});
-
 export type InviteKind = z.infer<typeof inviteKindSchema>;
 export type Invite = z.infer<typeof inviteSchema>;
-export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 
 export const inviteRoutes = {
     createInvite: {
@@ -42,7 +36,7 @@ export const inviteRoutes = {
         summary: 'Preview the owner of an invite without consuming it',
         isCodeLookup: true,
         params: codeParamsSchema,
-        response: invitePreviewSchema,
+        response: recipientPreviewSchema,
     },
     revokeInvite: {
         method: 'DELETE',

@@ -39,10 +39,16 @@ export const memberPreviewSchema = z.object({
     requiredCategories: categoryListSchema,
 });
 
+export const recipientPreviewSchema = memberPreviewSchema.extend({
+    /** Whether the member meets the caller's minAge, which an age band cannot decide. */
+    meetsMinAge: z.boolean(),
+});
+
 export type Member = z.infer<typeof memberSchema>;
 export type Criteria = z.infer<typeof criteriaSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type MemberPreview = z.infer<typeof memberPreviewSchema>;
+export type RecipientPreview = z.infer<typeof recipientPreviewSchema>;
 
 export const profileRoutes = {
     getProfile: {

@@ -8,6 +8,7 @@ import {
     idSchema,
     versionSchema,
 } from './primitives.ts';
+import { recipientPreviewSchema } from './profile.ts';
 import { ratingSchema } from './ratings.ts';
 import { relationSchema } from './relations.ts';
 import type { RouteTable } from './routeDefinition.ts';
@@ -68,6 +69,13 @@ export const relationRoutes = {
         summary: 'Get several relations; an unknown ID is omitted from the result',
         body: z.object({ relationIds: idListSchema.max(LIMITS.relationsPerBatch) }),
         response: z.object({ relations: z.array(relationSchema) }),
+    },
+    previewCounterpart: {
+        method: 'GET',
+        path: '/v1/relations/:id/preview',
+        summary: 'Preview the counterpart of an expired relation as the recipient of a new request',
+        params: idParamsSchema,
+        response: recipientPreviewSchema,
     },
     acceptRelation: {
         method: 'POST',

@@ -1,4 +1,4 @@
-import { CODE_FORMATS, parseCode, type InvitePreview } from '@ambocard/core';
+import { CODE_FORMATS, parseCode } from '@ambocard/core';
 import { useEffect, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +15,8 @@ import { useIsOnline } from '../../store/hooks.ts';
 
 interface EnterCodeContainerProps {
     onDirtyChange: (isDirty: boolean) => void;
-    /** `preview` is undefined when the API is unreachable, in which case the request is queued. */
-    onCodeEntered: (code: string, preview?: InvitePreview) => void;
+    /** Called with a live code, or with an unchecked one when the API is unreachable. */
+    onCodeEntered: (code: string) => void;
 }
 
 export function EnterCodeContainer({ onDirtyChange, onCodeEntered }: EnterCodeContainerProps): ReactElement {
@@ -39,7 +39,8 @@ export function EnterCodeContainer({ onDirtyChange, onCodeEntered }: EnterCodeCo
         }
 
         try {
-            onCodeEntered(code, await callApi('previewInvite', { params: { code } }));
+            await callApi('previewInvite', { params: { code } });
+            onCodeEntered(code);
         } catch (error) {
             if (error instanceof NetworkError) {
                 onCodeEntered(code);

@@ -1,11 +1,4 @@
-import {
-    AGE_BANDS,
-    canRequestAgain,
-    getRatingAvailability,
-    meetsMinAge,
-    type InvitePreview,
-    type Relation,
-} from '@ambocard/core';
+import { canRequestAgain, getRatingAvailability, type MemberPreview, type Relation } from '@ambocard/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/atoms/Button.tsx';
@@ -15,36 +8,27 @@ import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
 import { SettingsRow } from '../../components/molecules/SettingsRow.tsx';
 import { formatClosure, formatShortName } from '../../formatting/relations.ts';
 import { getServerDate } from '../../runtime/serverClock.ts';
-import { useProfile } from '../../store/hooks.ts';
 import type { RelationView } from '../../sync/views.ts';
 import { CounterpartHeader } from './CounterpartHeader.tsx';
 import { NoteRow } from './NoteRow.tsx';
 import { RejectionBanners } from './RejectionBanners.tsx';
 
 /** Returns the counterpart as the recipient of a new request, or null when the relation cannot be renewed. */
-function createRenewalPreview(relation: Relation, minAge: number | null): InvitePreview | null {
+function createRenewalPreview(relation: Relation): MemberPreview | null {
     const { firstName, ageBand, ratingSummary, isBlocked } = relation.counterpart;
-    const band = AGE_BANDS.find(({ name }) => name === ageBand);
 
-    if (!band || isBlocked || !canRequestAgain(relation)) {
+    if (ageBand === null || isBlocked || !canRequestAgain(relation)) {
         return null;
     }
 
-    // Only the age band is known, so a band that starts below minAge asks for an override.
-    return {
-        firstName,
-        ageBand: band.name,
-        ratingSummary,
-        requiredCategories: [],
-        meetsMinAge: meetsMinAge(band.minAge, minAge),
-    };
+    return { firstName, ageBand, ratingSummary, requiredCategories: [] };
 }
 
 interface ClosedRelationContainerProps {
     relation: RelationView;
     onRate: () => void;
     onEditNote: () => void;
-    onRequestAgain: (preview: InvitePreview) => void;
+    onRequestAgain: (preview: MemberPreview) => void;
 }
 
 export function ClosedRelationContainer({
@@ -57,7 +41,7 @@ export function ClosedRelationContainer({
     const { counterpart, isEndPending, ownRating } = relation;
     const name = formatShortName(counterpart);
     const kind = relation.acceptedAt === null ? 'request' : 'relation';
-    const preview = createRenewalPreview(relation, useProfile().criteria.minAge);
+    const preview = createRenewalPreview(relation);
 
     return (
         <ScreenFrame

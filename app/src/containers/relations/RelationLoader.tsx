@@ -4,10 +4,8 @@ import { Button } from '../../components/atoms/Button.tsx';
 import { LoadingView } from '../../components/molecules/LoadingView.tsx';
 import { OutcomeView } from '../../components/molecules/OutcomeView.tsx';
 import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
-import { formatProblem } from '../../formatting/errors.ts';
 import { useRuntime } from '../../runtime/useRuntime.ts';
-import { useOutbox, useRelation } from '../../store/hooks.ts';
-import { getRecordId } from '../../sync/outbox/outboxItem.ts';
+import { useRelation } from '../../store/hooks.ts';
 import type { RelationView } from '../../sync/views.ts';
 
 /** A notification can name a relation before the refresh that downloads it. */
@@ -31,16 +29,12 @@ function UncachedRelationView(): ReactElement {
 
 interface RelationLoaderProps {
     relationId: string;
-    onClose: () => void;
     children: (relation: RelationView) => ReactElement;
 }
 
-/** Renders `children` with the cached relation, or says why there is none. */
-export function RelationLoader({ relationId, onClose, children }: RelationLoaderProps): ReactElement {
-    const { t } = useTranslation(['requests', 'common']);
-    const { discardItem } = useRuntime();
+/** Renders `children` with the cached relation, or says that there is none. */
+export function RelationLoader({ relationId, children }: RelationLoaderProps): ReactElement {
     const relation = useRelation(relationId);
-    const rejection = useOutbox().notices.find((notice) => getRecordId(notice) === relationId);
 
     if (relation) {
         return children(relation);
@@ -48,17 +42,7 @@ export function RelationLoader({ relationId, onClose, children }: RelationLoader
 
     return (
         <ScreenFrame>
-            {rejection ? (
-                <OutcomeView
-                    illustration="unavailable"
-                    title={t('send.rejected')}
-                    message={formatProblem(rejection.problem)}
-                >
-                    <Button label={t('common:actions.ok')} onPress={() => discardItem(rejection.id).then(onClose)} />
-                </OutcomeView>
-            ) : (
-                <UncachedRelationView />
-            )}
+            <UncachedRelationView />
         </ScreenFrame>
     );
 }

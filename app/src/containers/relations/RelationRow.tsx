@@ -12,6 +12,7 @@ import { formatMemberName } from '../../formatting/members.ts';
 import { formatClosure, formatExpiry, getRequestStage } from '../../formatting/relations.ts';
 import { getServerDate } from '../../runtime/serverClock.ts';
 import { useClockValue } from '../../runtime/useClockValue.ts';
+import { isCounterpartUnknown } from '../../selectors/requests.ts';
 import { useProfile } from '../../store/hooks.ts';
 import type { RelationView } from '../../sync/views.ts';
 
@@ -57,16 +58,19 @@ interface RelationRowProps {
 }
 
 export function RelationRow({ relation, onOpen }: RelationRowProps): ReactElement {
+    const { t } = useTranslation('requests');
     const { counterpart } = relation;
     const subtitle = useSubtitle(relation);
+    const isUnknown = isCounterpartUnknown(relation);
+    const isVerified = !isUnknown && !counterpart.isDeleted;
 
     return (
         <MemberRow
-            name={formatMemberName(counterpart)}
+            name={isUnknown ? t('unknownRecipient') : formatMemberName(counterpart)}
             subtitle={subtitle}
             tag={<StatusTag relation={relation} />}
-            ratingSummary={counterpart.isDeleted ? null : counterpart.ratingSummary}
-            isVerified={!counterpart.isDeleted}
+            ratingSummary={isVerified ? counterpart.ratingSummary : null}
+            isVerified={isVerified}
             onPress={() => onOpen(relation.id)}
         />
     );

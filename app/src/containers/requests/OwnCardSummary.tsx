@@ -26,11 +26,11 @@ export function OwnCardSummary({ card, onChange }: { card: Card | undefined; onC
                         {joinWithDots([t('card.own'), card ? formatDuration(card.durationDays) : null])}
                     </AppText>
                     <AppText variant="subtitle">{card ? formatCardName(card) : t('card.none')}</AppText>
-                    {card && (
-                        <AppText variant="bodySmall" color="onSurfaceVariant">
-                            {formatList(sortFields(getCardFields(card, fields)).map(formatFieldLabel))}
-                        </AppText>
-                    )}
+                    <AppText variant="bodySmall" color="onSurfaceVariant">
+                        {card
+                            ? formatList(sortFields(getCardFields(card, fields)).map(formatFieldLabel))
+                            : t('card.noneHint')}
+                    </AppText>
                 </Column>
                 {onChange && (
                     <InlineAction

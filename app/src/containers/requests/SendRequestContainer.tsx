@@ -6,19 +6,17 @@ import { LoadingView } from '../../components/molecules/LoadingView.tsx';
 import { OutcomeView } from '../../components/molecules/OutcomeView.tsx';
 import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
 import { formatError } from '../../formatting/errors.ts';
-import { useApiQuery } from '../../runtime/useApiQuery.ts';
 import { SendRequestForm, type SendRequestFormProps } from './SendRequestForm.tsx';
+import { useRecipientPreview } from './useRecipientPreview.ts';
 
 interface SendRequestContainerProps extends SendRequestFormProps {
     onOpenScanner: () => void;
 }
 
-/** Loads the preview of an invite's owner. Without a connection, the request can still be queued. */
+/** Loads the recipient's preview. Without a connection, the request can still be queued. */
 export function SendRequestContainer({ onOpenScanner, ...formProps }: SendRequestContainerProps): ReactElement {
     const { t } = useTranslation(['requests', 'relations']);
-    const { target, preview } = formProps;
-    const code = 'inviteCode' in target && !preview ? target.inviteCode : '';
-    const { data, error, isLoading } = useApiQuery('previewInvite', { params: { code } }, { isEnabled: code !== '' });
+    const { data, error, isLoading } = useRecipientPreview(formProps.target);
     // A reload after a reconnect must not unmount the form, which holds the member's choices.
     const [hasLoadedOnce, setHasLoadedOnce] = useState(false);
 
@@ -33,7 +31,7 @@ export function SendRequestContainer({ onOpenScanner, ...formProps }: SendReques
             <ScreenFrame>
                 <OutcomeView
                     illustration="unavailable"
-                    title={isExpired ? formatError(error) : t('send.unusableCode')}
+                    title={isExpired ? formatError(error) : t('send.unavailable')}
                     message={isExpired ? t('send.expiredCode') : formatError(error)}
                 >
                     <Button icon="scan" label={t('relations:add.scan')} onPress={onOpenScanner} />
@@ -43,7 +41,7 @@ export function SendRequestContainer({ onOpenScanner, ...formProps }: SendReques
     }
 
     return hasLoadedOnce ? (
-        <SendRequestForm {...formProps} preview={preview ?? data} />
+        <SendRequestForm {...formProps} preview={data ?? formProps.preview} />
     ) : (
         <ScreenFrame>
             <LoadingView />

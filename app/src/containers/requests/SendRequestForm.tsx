@@ -1,12 +1,11 @@
 import {
     findMissingCategories,
     findUnmetCriteria,
-    listCategories,
     sortCategories,
     type Card,
     type FieldCategory,
-    type InvitePreview,
     type MemberPreview,
+    type RecipientPreview,
     type RequestTarget,
 } from '@ambocard/core';
 import { useState, type ReactElement } from 'react';
@@ -17,7 +16,7 @@ import { InfoBox } from '../../components/molecules/InfoBox.tsx';
 import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
 import { formatCategoryList } from '../../formatting/fields.ts';
 import { useEnqueue } from '../../runtime/useEnqueue.ts';
-import { getCardFields } from '../../selectors/cards.ts';
+import { getCardCategories } from '../../selectors/cards.ts';
 import { suggestCard } from '../../selectors/cardSuggestion.ts';
 import { useServices } from '../../services/servicesContext.ts';
 import { useProfile } from '../../store/hooks.ts';
@@ -28,8 +27,8 @@ import { RequestHeader } from './RequestHeader.tsx';
 
 export interface RequestRecipient {
     target: RequestTarget;
-    /** Only an invite's preview has meetsMinAge. Nearby lists no one who is below the member's minAge. */
-    preview?: MemberPreview & Partial<InvitePreview>;
+    /** A Nearby row and a cached relation have no meetsMinAge. The server checks it again at sending. */
+    preview?: MemberPreview & Partial<RecipientPreview>;
 }
 
 export interface SendRequestFormProps extends RequestRecipient {
@@ -49,9 +48,7 @@ export function SendRequestForm({ target, preview, onEditCard, onSent }: SendReq
     const { criteria, fields, member } = profile;
     const requiredCategories = preview?.requiredCategories ?? [];
     const card = profile.cards.find(({ id }) => id === cardId) ?? suggestCard(profile, requiredCategories);
-    const missingCategories = card
-        ? findMissingCategories(requiredCategories, listCategories(getCardFields(card, fields)))
-        : [];
+    const missingCategories = card ? findMissingCategories(requiredCategories, getCardCategories(card, fields)) : [];
     const requestedCategories = sortCategories([...chosenCategories, ...criteria.requiredCategories]);
     const unmetCriteria = preview
         ? findUnmetCriteria(criteria, { offeredCategories: null, meetsMinAge: true, ...preview })

@@ -1,4 +1,3 @@
-import { listCategories } from '@ambocard/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/atoms/Button.tsx';
@@ -9,7 +8,7 @@ import { formatDate } from '../../formatting/dates.ts';
 import { formatShortName, getRequestStage } from '../../formatting/relations.ts';
 import { useEnqueue } from '../../runtime/useEnqueue.ts';
 import { useRuntime } from '../../runtime/useRuntime.ts';
-import { getCardFields } from '../../selectors/cards.ts';
+import { getCardCategories } from '../../selectors/cards.ts';
 import { useProfile } from '../../store/hooks.ts';
 import type { RelationView } from '../../sync/views.ts';
 import { NotificationPermissionRow } from '../relations/NotificationPermissionRow.tsx';
@@ -17,8 +16,14 @@ import { OwnCardSummary } from './OwnCardSummary.tsx';
 import { RequestHeader } from './RequestHeader.tsx';
 import { RequestTerms } from './RequestTerms.tsx';
 
+interface SentRequestContainerProps {
+    request: RelationView;
+    /** A request that is withdrawn while still queued leaves no relation to show. */
+    onDiscarded: () => void;
+}
+
 /** A request or counter-offer that awaits the counterpart, or an answer that is still in the outbox. */
-export function SentRequestContainer({ request }: { request: RelationView }): ReactElement {
+export function SentRequestContainer({ request, onDiscarded }: SentRequestContainerProps): ReactElement {
     const { t } = useTranslation('requests');
     const { refresh } = useRuntime();
     const { cards, fields } = useProfile();
@@ -29,15 +34,16 @@ export function SentRequestContainer({ request }: { request: RelationView }): Re
     const stage = getRequestStage(request);
 
     async function withdrawRequest(): Promise<void> {
-        if (
-            await confirm({
-                title: t('withdraw.title'),
-                message: t('withdraw.message', { name }),
-                confirmLabel: t('withdraw.action'),
-                destructive: true,
-            })
-        ) {
-            await enqueue('endRelation', { params: { id: request.id } });
+        const isQueued = request.pendingWrites.includes('createRelation');
+        const isConfirmed = await confirm({
+            title: t('withdraw.title'),
+            message: isQueued ? t('withdraw.queuedMessage') : t('withdraw.message', { name }),
+            confirmLabel: t('withdraw.action'),
+            destructive: true,
+        });
+
+        if (isConfirmed && (await enqueue('endRelation', { params: { id: request.id } })) && isQueued) {
+            onDiscarded();
         }
     }
 
@@ -48,10 +54,10 @@ export function SentRequestContainer({ request }: { request: RelationView }): Re
         >
             <RequestHeader {...request} title={t(`headings.${stage}`, { name })} />
             <OwnCardSummary card={card} />
-            <RequestTerms request={request} ownCategories={card ? listCategories(getCardFields(card, fields)) : []} />
+            <RequestTerms request={request} ownCategories={getCardCategories(card, fields)} />
             <InfoBox icon="hourglass">
-                {stage === 'accepted'
-                    ? t('waiting.acceptance')
+                {stage === 'accepted' || stage === 'queued'
+                    ? t(`waiting.${stage}`)
                     : t('waiting.answer', { date: formatDate(request.lapsesAt) })}
             </InfoBox>
             <NotificationPermissionRow />

@@ -13,8 +13,13 @@ import { getRecordId, type OutboxItem } from '../../sync/outbox/outboxItem.ts';
 import { isRevocation } from '../../sync/outbox/revocations.ts';
 import { formatChangeTitle, formatChangeValue } from './changeDescription.ts';
 
+interface PendingChangeCardProps {
+    item: OutboxItem;
+    onOpenRequest: (relationId: string) => void;
+}
+
 /** A queued item with Discard, or a rejected one with its reason and Dismiss. */
-export function PendingChangeCard({ item }: { item: OutboxItem }): ReactElement {
+export function PendingChangeCard({ item, onOpenRequest }: PendingChangeCardProps): ReactElement {
     const { t } = useTranslation('sync');
     const { discardItem, showError } = useRuntime();
     const confirm = useConfirm();
@@ -58,6 +63,13 @@ export function PendingChangeCard({ item }: { item: OutboxItem }): ReactElement 
                 <AppText variant="caption" color="onSurfaceVariant">
                     {formatDateTime(item.createdAt)}
                 </AppText>
+                {item.problem && item.routeName === 'createRelation' && (
+                    <InlineAction
+                        label={t('pendingChanges.open')}
+                        accessibilityLabel={t('pendingChanges.openLabel', { title })}
+                        onPress={() => onOpenRequest(item.input.body.id)}
+                    />
+                )}
                 <InlineAction
                     label={t(`pendingChanges.${action}`)}
                     accessibilityLabel={t(`pendingChanges.${action}Label`, { title })}

@@ -17,16 +17,24 @@ function buildSection(title: string, items: OutboxItem[]): ListRow[] {
     return items.length === 0 ? [] : [title, ...items];
 }
 
-function renderRow({ item }: { item: ListRow }): ReactElement {
-    return typeof item === 'string' ? <SectionHeader title={item} /> : <PendingChangeCard item={item} />;
-}
-
-export function PendingChangesContainer(): ReactElement {
+export function PendingChangesContainer({
+    onOpenRequest,
+}: {
+    onOpenRequest: (relationId: string) => void;
+}): ReactElement {
     const { t } = useTranslation('sync', { keyPrefix: 'pendingChanges' });
     const { refresh } = useRuntime();
     const { items, notices } = useOutbox();
     const isOnline = useIsOnline();
     const hasItems = items.length > 0;
+
+    function renderRow({ item }: { item: ListRow }): ReactElement {
+        return typeof item === 'string' ? (
+            <SectionHeader title={item} />
+        ) : (
+            <PendingChangeCard item={item} onOpenRequest={onOpenRequest} />
+        );
+    }
 
     return (
         <ListFrame

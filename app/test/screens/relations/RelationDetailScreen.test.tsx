@@ -1,12 +1,20 @@
 import { screen } from '@testing-library/react-native';
-import { buildClosure, buildField, buildRelation, getTimeAfterDays, SAMPLE_CARDS } from '../../support/factories.ts';
+import {
+    buildClosure,
+    buildField,
+    buildProfile,
+    buildRecipientPreview,
+    buildRelation,
+    getTimeAfterDays,
+    SAMPLE_CARDS,
+} from '../../support/factories.ts';
 import { renderApp } from '../../support/renderApp.tsx';
 import { enterText, pressButton, pressControl } from '../../support/screenActions.ts';
 import { waitForRequest } from '../../support/sentRequests.ts';
 
-async function openRelation(overrides) {
+async function openRelation(overrides, profile) {
     const relation = buildRelation(overrides);
-    const app = await renderApp({ relations: [relation] });
+    const app = await renderApp({ profile, relations: [relation] });
 
     if (relation.status !== 'active') {
         await pressButton('Past');
@@ -154,6 +162,19 @@ test('an expired relation can be requested again', async () => {
         body: { target: { relationId: relation.id } },
     });
 });
+
+test.each([true, false])(
+    "Request again follows the server's meetsMinAge=%s within an age band",
+    async (meetsMinAge) => {
+        const profile = buildProfile({ criteria: { requiredCategories: [], minRating: null, minAge: 40 } });
+        const { app } = await openRelation(buildClosure('expired'), profile);
+        app.stub.setResponse('previewCounterpart', buildRecipientPreview({ meetsMinAge }));
+
+        await pressButton('Request again');
+
+        expect(await screen.findByRole('button', { name: 'Send request', disabled: !meetsMinAge })).toBeOnTheScreen();
+    }
+);
 
 test('an ended relation cannot be requested again', async () => {
     await openRelation(buildClosure());

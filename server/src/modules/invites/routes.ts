@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { addReadRoute, addWriteRoute } from '../../http/routing.ts';
-import { createInvite, getInvite, listInvites, previewInvite, revokeInvite } from './service.ts';
+import { previewInvite } from '../relations/previewService.ts';
+import { createInvite, getInvite, listInvites, revokeInvite } from './service.ts';
 
 export function addInviteRoutes(server: FastifyInstance, publicUrl: string): void {
     addWriteRoute(server, 'createInvite', {

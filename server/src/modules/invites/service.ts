@@ -1,20 +1,16 @@
 import { randomBytes } from 'node:crypto';
 import {
     buildCodeUrl,
-    calculateAge,
     calculateInviteExpiry,
     generateCode,
-    meetsMinAge,
     parseCode,
     type Invite,
-    type InvitePreview,
     type RouteBody,
 } from '@ambocard/core';
 import type { MemberTransaction } from '../../database/transaction.ts';
 import { ApiError, assertBelowLimit, createInputError } from '../../http/apiError.ts';
-import { findMember } from '../members/queries.ts';
-import { createMemberPreview, getOwnMember, lockOwnMember } from '../members/service.ts';
-import { isContactProhibited } from '../moderation/queries.ts';
+import { lockOwnMember } from '../members/service.ts';
+import { enqueueChangeNotification } from '../notifications/enqueue.ts';
 import {
     findLiveInvite,
     findOwnInvite,
@@ -84,25 +80,12 @@ export async function getRedeemableInvite(transaction: MemberTransaction, typedC
     return invite;
 }
 
-export async function previewInvite(transaction: MemberTransaction, typedCode: string): Promise<InvitePreview> {
-    const invite = await getRedeemableInvite(transaction, typedCode);
-    const member = await getOwnMember(transaction);
-    const owner = await findMember(transaction, invite.memberId);
-
-    if (!owner || (await isContactProhibited(transaction, member, owner))) {
-        throw new ApiError('code_expired', `The owner of inviteId=${invite.id} is unreachable`);
-    }
-
-    return {
-        ...createMemberPreview(owner, transaction.now),
-        meetsMinAge: meetsMinAge(calculateAge(owner.birthDate, transaction.now), member.minAge),
-    };
-}
-
 export async function revokeInvite(transaction: MemberTransaction, typedCode: string): Promise<void> {
     const code = parseCode('invite', typedCode);
 
     if (code === null || !(await markInviteRevoked(transaction, code))) {
         throw new ApiError('code_expired', 'The member has no invite with the code');
     }
+
+    await enqueueChangeNotification(transaction);
 }

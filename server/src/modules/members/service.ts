@@ -6,6 +6,7 @@ import {
     meetsMinAge,
     type MemberPreview,
     type Offer,
+    type RecipientPreview,
 } from '@ambocard/core';
 import type { MemberTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/apiError.ts';
@@ -58,6 +59,13 @@ export function createMemberPreview(
     const { firstName, birthDate, ratingSummary, requiredCategories } = member;
 
     return { firstName, ageBand: getAgeBand(calculateAge(birthDate, now)), ratingSummary, requiredCategories };
+}
+
+export function createRecipientPreview({ member, counterpart }: MemberPair, now: Date): RecipientPreview {
+    return {
+        ...createMemberPreview(counterpart, now),
+        meetsMinAge: meetsMinAge(calculateAge(counterpart.birthDate, now), member.minAge),
+    };
 }
 
 /** Returns whether `candidate` meets the criteria of `owner`. A null `offer` skips the required categories. */

@@ -16,6 +16,7 @@ const SIDE_COLUMNS = [
     'ownOffer',
     'ownAgreedCategories',
     'counterpartId',
+    'counterpartFirstName',
     'counterpartOffer',
     'deletedSubjectId',
     'acceptedAt',

@@ -6,6 +6,7 @@ import { addReadRoute, addRoute, addWriteRoute } from '../../http/routing.ts';
 import { sendJsonWithEtag } from '../../http/etag.ts';
 import { acceptRequest, declineRequest, sendCounterOffer } from './answerService.ts';
 import { changeRelationCard } from './cardChangeService.ts';
+import { previewCounterpart } from './previewService.ts';
 import { sendRequest } from './requestService.ts';
 import { endRelation, getRelation, saveRelationSettings } from './service.ts';
 import { getRelationBatchJson, getRelationVersionsJson } from './viewQueries.ts';
@@ -20,6 +21,8 @@ export function readRelation(
 
 export function addRelationRoutes(server: FastifyInstance): void {
     addReadRoute(server, 'getRelation', readRelation);
+
+    addReadRoute(server, 'previewCounterpart', (transaction, { params }) => previewCounterpart(transaction, params.id));
 
     addRoute(server, 'getRelationBatch', async (request, reply) => {
         const { relationIds } = request.body;

@@ -58,6 +58,16 @@ describe('a refresh event', () => {
         await stream.waitForEventCount(1);
     });
 
+    test("reaches the member's own devices when they revoke an invite", async () => {
+        const member = await api.createMember();
+        const { code } = await member.createInvite();
+        const stream = await openStream(member);
+
+        await member.call('revokeInvite', { params: { code } });
+
+        await stream.waitForEventCount(1);
+    });
+
     test("tells a card's holder that only the relations changed", async () => {
         const { requester, recipient, requesterCard } = await api.createActiveRelation();
         const stream = await openStream(recipient);

@@ -55,6 +55,15 @@ const INPUT_FACTORIES = {
         return { body: { ...selectCard(await member.createCard()), id: randomUUID(), target: { inviteCode: code } } };
     },
     getRelation: createRelationInput,
+    async previewCounterpart(api, member) {
+        const { relationId } = await api.createActiveRelation({
+            recipient: member,
+            recipientCard: { durationDays: 1 },
+        });
+        await api.shiftTime({ days: 1 });
+
+        return { params: { id: relationId } };
+    },
     async getRelationBatch(api, member) {
         const { relationId } = await api.createActiveRelation({ recipient: member });
 
