@@ -11,7 +11,7 @@ export const PUBLIC_PAGES: PublicPage[] = [
     { name: 'home', getUrl: () => '/', heading: 'Know who you’re sharing with' },
     { name: 'code-entry', getUrl: () => '/t', heading: 'Check a trust code' },
     { name: 'code-entry-invalid', getUrl: () => '/t?code=ABC', heading: 'Check a trust code' },
-    { name: 'trust-summary', getUrl: createTrustSummaryUrl, heading: 'Maja' },
+    { name: 'trust-summary', getUrl: createTrustSummaryUrl, heading: 'Trust summary' },
     { name: 'trust-summary-unavailable', getUrl: () => '/t/AAAAAAAA', heading: 'This summary is no longer available.' },
     { name: 'invite', getUrl: () => createInviteUrl(TEST_LOGINS.maja.identity), heading: /invited to swap cards/ },
     { name: 'invite-expired', getUrl: () => '/i/AAAAAAAAAAAA', heading: 'Code expired' },

@@ -1,0 +1,46 @@
+import { NEARBY_PEOPLE } from '@ambocard/dev/server/seed/people.ts';
+import { TEST_LOGINS } from '@ambocard/dev/server/testLogins.ts';
+import { createInviteUrl } from '../../support/links.ts';
+import type { Scene } from '../scene.ts';
+import { enterText, goOffline, openLink, pressControl, selectInPanel } from '../steps.ts';
+
+const allowContacts = selectInPanel('Contacts', 'granted');
+const openAdultInvite = openLink(() => createInviteUrl(NEARBY_PEOPLE.sofia.identity));
+const openMinorInvite = openLink(() => createInviteUrl(TEST_LOGINS.elsa.identity));
+const openUnknownInvite = openLink(() => 'AAAAAAAAAAAA');
+
+export const RELATION_SCENES: Scene[] = [
+    { name: 'relations', steps: [allowContacts], expectedText: 'Active relations' },
+    { name: 'relations-first-use', steps: [], expectedText: 'Keep your contacts up to date' },
+    { name: 'relations-empty', loginName: 'jonas', steps: ['Continue'], expectedText: 'No relations yet' },
+    { name: 'relations-offline', steps: [allowContacts, goOffline], expectedText: 'You are offline' },
+    { name: 'relations-no-match', steps: [enterText('Search', 'Zoe')], expectedText: 'No one matches' },
+    { name: 'relations-add', steps: ['Add someone'], expectedText: 'Invite by link' },
+    { name: 'past-relations', steps: ['Past'], expectedText: 'Anna Ek' },
+    { name: 'relation', steps: [allowContacts, /Amira Haddad/], expectedText: 'Up to date' },
+    { name: 'relation-stop', steps: [/Amira Haddad/, 'Stop sharing'], expectedText: 'Stop sharing with Amira?' },
+    {
+        name: 'relation-stopped-offline',
+        steps: [goOffline, /Amira Haddad/, 'Stop sharing', 'Stop sharing'],
+        expectedText: 'Amira still has access',
+    },
+    { name: 'relation-expired', steps: ['Past', /Anna Ek/], expectedText: 'Request again' },
+    { name: 'relation-block', steps: [/Amira Haddad/, 'More options', 'Block'], expectedText: 'Block Amira Haddad?' },
+    { name: 'relation-note', steps: [/Amira Haddad/, 'Private note'], expectedText: 'Only you can see this' },
+    { name: 'change-card', steps: [/Amira Haddad/, 'Change my card'], expectedText: 'Share this card' },
+    { name: 'report', steps: [/Amira Haddad/, 'More options', 'Report'], expectedText: 'Send report' },
+    { name: 'request', steps: [/Viktor Sandell/], expectedText: 'Viktor offers' },
+    { name: 'request-card-choice', steps: [/Viktor Sandell/, 'Change your card'], expectedText: 'Choose your card' },
+    {
+        name: 'request-mismatch',
+        steps: [/Viktor Sandell/, 'Change your card', pressControl('radio', 'Dating')],
+        expectedText: 'Your card does not match the request',
+    },
+    { name: 'request-below-criteria', steps: [/^Below your criteria/, /Kim Dahl/], expectedText: 'Continue anyway' },
+    { name: 'request-sent', steps: [/Freja/], expectedText: 'Waiting for Freja' },
+    { name: 'new-request', steps: [openAdultInvite], expectedText: 'Swap cards with Sofia' },
+    { name: 'new-request-categories', steps: [openAdultInvite, /^You ask for/], expectedText: /want in return/ },
+    { name: 'new-request-minor', steps: [openMinorInvite], expectedText: 'This person is under 18' },
+    { name: 'new-request-expired', steps: [openUnknownInvite], expectedText: 'Code expired' },
+    { name: 'new-request-offline', steps: [goOffline, openUnknownInvite], expectedText: /without a connection/ },
+];
