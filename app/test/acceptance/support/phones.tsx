@@ -1,10 +1,14 @@
 import { createFakeServices, type FakeServices } from '@ambocard/dev/fakes/fakeServices.ts';
-import { render, waitFor } from '@testing-library/react-native';
+import { configure, render, waitFor } from '@testing-library/react-native';
 import { App } from '../../../src/App.tsx';
 import { createAppProcess } from '../../support/appProcess.ts';
 import { listValues } from '../../support/contactSyncPhone.ts';
 import { addTeardown } from '../../support/teardown.ts';
 import { getApiUrl } from './backend.ts';
+
+// A test launches the app several times, and shares the processor with the server and PostgreSQL.
+jest.setTimeout(300_000);
+configure({ asyncUtilTimeout: 60_000 });
 
 let runningApp: { unmount: () => Promise<void>; kill: () => void } | undefined;
 
