@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { findWelcomeButton, openAccount } from '../support/accountScreen.ts';
 import { pressButton } from '../support/screenActions.ts';
 import { openPastRelation } from './support/appActions.ts';
@@ -32,7 +32,7 @@ test("deleting an account removes its values from the counterpart's app and cont
     await openApp(bo.phone);
     await openPastRelation('Deleted member');
     await waitForContactValues(bo.phone, []);
-    expect(await listStoredAlvaData(bo.phone)).toEqual([]);
+    await waitFor(async () => expect(await listStoredAlvaData(bo.phone)).toEqual([]));
 });
 
 test("a phone that was signed out remotely holds no one else's values after its next call", async () => {

@@ -14,14 +14,7 @@ import {
     verifyWithEid,
     waitUntilSynced,
 } from './support/appActions.ts';
-import {
-    ALVA_EMAIL,
-    buildIdentity,
-    createActiveRelation,
-    createAlva,
-    createBo,
-    fetchRelations,
-} from './support/members.ts';
+import { ALVA_EMAIL, buildIdentity, createActiveRelation, createAlva, createBo } from './support/members.ts';
 import { closeApp, createPhone, openApp } from './support/phones.tsx';
 
 async function signUpWithPhoneNumber(phone, identity, phoneNumber) {

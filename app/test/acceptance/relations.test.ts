@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
 import { formatDate } from '../../src/formatting/dates.ts';
 import { enterText, openTab, pressButton, pressControl } from '../support/screenActions.ts';
@@ -79,9 +79,8 @@ test("check 5: Stop sharing removes the fields from the other side's app, API an
     expect(await screen.findByText(/^Sharing has ended/)).toBeOnTheScreen();
     expect(listSharedFieldLabels()).toEqual([]);
     await waitForContactValues(alva.phone, []);
-    expect(alva.phone.addressBook.getContacts()).toMatchObject([
-        { name: 'Bo Sandberg', note: 'Sharing ended [Ambocard]' },
-    ]);
+    const expectedContact = { name: 'Bo Sandberg', note: 'Sharing ended [Ambocard]' };
+    await waitFor(() => expect(alva.phone.addressBook.getContacts()).toMatchObject([expectedContact]));
 });
 
 test('check 6: a request without a required category is "Below your criteria" and cannot be accepted', async () => {
