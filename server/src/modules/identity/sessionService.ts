@@ -3,6 +3,7 @@ import type { SessionTransaction, Transaction } from '../../database/transaction
 import { ApiError } from '../../http/apiError.ts';
 import { generateToken, hashToken } from '../../http/tokens.ts';
 import { lockOwnMember } from '../members/service.ts';
+import { expireOwnPing } from '../nearby/queries.ts';
 import { isSubjectSuspended } from './queries.ts';
 import { deleteSessions, insertSession, listLiveSessions } from './sessionQueries.ts';
 
@@ -40,4 +41,7 @@ export async function endSession(transaction: SessionTransaction, sessionId: str
     if ((await deleteSessions(transaction, transaction.memberId, [sessionId])) === 0) {
         throw new ApiError('not_found', `The member has no session with sessionId=${sessionId}`);
     }
+
+    // The signed-out phone can no longer turn Nearby visibility off, and no other phone shows that it is on.
+    await expireOwnPing(transaction);
 }

@@ -69,6 +69,15 @@ describe('visibility', () => {
         expect(await listNearbyMembers(await createVisibleMember())).toEqual([]);
     });
 
+    test('ends when the member signs out', async () => {
+        const [viewer, member] = [await createVisibleMember(), await createVisibleMember()];
+        const { sessions } = await member.call('listSessions');
+
+        await member.call('deleteSession', { params: { id: sessions[0].id } });
+
+        expect(await listNearbyMembers(viewer)).toEqual([]);
+    });
+
     test('deletes the position when the member turns it off', async () => {
         const member = await createVisibleMember();
 
