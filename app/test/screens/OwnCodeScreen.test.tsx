@@ -28,6 +28,7 @@ test('Replace code revokes the code and shows another', async () => {
 
     await pressButton('Replace code');
     await pressButton('Revoke');
+    await app.refresh();
 
     expect(await waitForRequest(app, 'revokeInvite')).toMatchObject({ params: { code: invite.code } });
     expect(await screen.findByText(/^\w{4}-\w{4}-\w{4}$/)).not.toHaveTextContent(formatCode(invite.code));

@@ -35,7 +35,7 @@ export function NearbyContainer({
     const { t } = useTranslation('nearby');
     const { refresh } = useRuntime();
     const { permission, requestPermission } = usePermission(useServices().location);
-    const { visibleUntil, positionStatus, startVisibility, endVisibility } = useVisibility();
+    const { visibleUntil, positionStatus, isEndPending, startVisibility, endVisibility } = useVisibility();
     const isActive = useIsForeground() && isFocused;
     const unavailableReason = getUnavailableReason(useIsOnline(), permission);
     const isAvailable = unavailableReason === null;
@@ -57,7 +57,12 @@ export function NearbyContainer({
                 <Button icon="scan" label={t('scan')} onPress={onOpenScanner} />
                 <Button icon="link" variant="outlined" label={t('inviteByLink')} onPress={onOpenInvites} />
             </ButtonRow>
-            <VisibilitySwitch visibleUntil={visibleUntil} canStart={isAvailable} onChange={changeVisibility} />
+            <VisibilitySwitch
+                visibleUntil={visibleUntil}
+                canStart={isAvailable}
+                isEndPending={isEndPending}
+                onChange={changeVisibility}
+            />
             {isAvailable ? (
                 <SectionHeader title={t('list.title', { meters: NEARBY.radiusMeters })} />
             ) : (

@@ -9,13 +9,24 @@ interface VisibilitySwitchProps {
     /** Epoch milliseconds on the server's clock, or null while the member is not visible. */
     visibleUntil: number | null;
     canStart: boolean;
+    /** Disables the switch, because the queued end would also end a new period. */
+    isEndPending: boolean;
     onChange: (isVisible: boolean) => Promise<void>;
 }
 
-export function VisibilitySwitch({ visibleUntil, canStart, onChange }: VisibilitySwitchProps): ReactElement {
+export function VisibilitySwitch({
+    visibleUntil,
+    canStart,
+    isEndPending,
+    onChange,
+}: VisibilitySwitchProps): ReactElement {
     const { t } = useTranslation('nearby');
     const isVisible = visibleUntil !== null;
-    const subtitle = useClockValue(() => (isVisible ? formatTimeLeft(new Date(visibleUntil)) : t('visibility.hint')));
+    const subtitle = useClockValue(() =>
+        isVisible
+            ? formatTimeLeft(new Date(visibleUntil))
+            : t(isEndPending ? 'visibility.endPending' : 'visibility.hint')
+    );
 
     return (
         <SwitchRow
@@ -23,7 +34,7 @@ export function VisibilitySwitch({ visibleUntil, canStart, onChange }: Visibilit
             title={t('visibility.title', { minutes: NEARBY.visibilityMinutes })}
             subtitle={subtitle}
             value={isVisible}
-            disabled={!isVisible && !canStart}
+            disabled={isEndPending || (!isVisible && !canStart)}
             onValueChange={onChange}
         />
     );

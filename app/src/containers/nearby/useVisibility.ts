@@ -1,9 +1,13 @@
 import { useStore } from 'zustand';
 import { useNearbyStore } from '../../providers/NearbyProvider.tsx';
 import { useApiMutation } from '../../runtime/useApiMutation.ts';
+import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useOutbox } from '../../store/hooks.ts';
 import { HIDDEN_STATE, type NearbyState } from '../../store/nearbyStore.ts';
 
-export interface Visibility extends NearbyState {
+interface Visibility extends NearbyState {
+    /** True while the server has not yet been told that visibility is off. */
+    isEndPending: boolean;
     startVisibility: () => Promise<void>;
     endVisibility: () => Promise<void>;
 }
@@ -11,6 +15,8 @@ export interface Visibility extends NearbyState {
 export function useVisibility(): Visibility {
     const store = useNearbyStore();
     const mutate = useApiMutation();
+    const enqueue = useEnqueue();
+    const isEndPending = useOutbox().items.some((item) => item.routeName === 'endNearbyVisibility');
 
     async function startVisibility(): Promise<void> {
         const result = await mutate('startNearbyVisibility', {});
@@ -21,10 +27,10 @@ export function useVisibility(): Visibility {
     }
 
     async function endVisibility(): Promise<void> {
-        if (await mutate('endNearbyVisibility', {})) {
+        if (await enqueue('endNearbyVisibility', {})) {
             store.setState(HIDDEN_STATE);
         }
     }
 
-    return { ...useStore(store), startVisibility, endVisibility };
+    return { ...useStore(store), isEndPending, startVisibility, endVisibility };
 }

@@ -27,6 +27,7 @@ const QUEUED_ROUTE_NAMES = [
     'reportCounterpart',
     'revokeInvite',
     'revokeTrustShare',
+    'endNearbyVisibility',
 ] as const;
 
 const recipientSchema = memberPreviewSchema.omit({ requiredCategories: true });
@@ -98,12 +99,15 @@ export function isNotice(item: OutboxItem): item is Notice {
 }
 
 export const CRITERIA_RECORD_ID = 'criteria';
+const VISIBILITY_RECORD_ID = 'nearbyVisibility';
 
 /** Returns the ID of the record that `item` writes. An invite's ID is its code. */
 export function getRecordId(item: OutboxItem): string {
     switch (item.routeName) {
         case 'putCriteria':
             return CRITERIA_RECORD_ID;
+        case 'endNearbyVisibility':
+            return VISIBILITY_RECORD_ID;
         case 'createRelation':
             return item.input.body.id;
         case 'revokeInvite':

@@ -1,7 +1,12 @@
 import { getRecordId, type OutboxItem, type QueuedRouteName } from './outboxItem.ts';
 
 const RELATION_END_ROUTES: QueuedRouteName[] = ['endRelation', 'blockCounterpart'];
-const REVOCATION_ROUTES: QueuedRouteName[] = [...RELATION_END_ROUTES, 'revokeInvite', 'revokeTrustShare'];
+const REVOCATION_ROUTES: QueuedRouteName[] = [
+    ...RELATION_END_ROUTES,
+    'revokeInvite',
+    'revokeTrustShare',
+    'endNearbyVisibility',
+];
 
 /** Writes that need an open relation. A report, rating or note still applies after the relation has ended. */
 const OPEN_RELATION_ROUTES: QueuedRouteName[] = [

@@ -61,7 +61,9 @@ describe('visibility', () => {
             });
         });
 
-        expect(await waitForRequest(app, 'sendNearbyPing')).toBeDefined();
+        await screen.findByRole('heading', { name: 'No one nearby yet' });
+
+        expect(app.stub.getRequests('sendNearbyPing')).toHaveLength(1);
     });
 
     test("sends the phone's position", async () => {
@@ -76,8 +78,34 @@ describe('visibility', () => {
         await pressControl('switch', SWITCH_NAME);
         await screen.findByRole('switch', { name: SWITCH_NAME, checked: false });
 
-        expect(app.stub.getRequests('endNearbyVisibility')).toHaveLength(1);
+        expect(await waitForRequest(app, 'endNearbyVisibility')).toBeDefined();
         expect(screen.queryByText('Sofia')).toBeNull();
+    });
+
+    describe('that is turned off while offline', () => {
+        async function turnOffWhileOffline() {
+            const app = await renderBesideSofia();
+            await app.setOnline(false);
+            await pressControl('switch', SWITCH_NAME);
+            await screen.findByRole('switch', { name: SWITCH_NAME, checked: false });
+
+            return app;
+        }
+
+        test('says that others may still see the member', async () => {
+            await turnOffWhileOffline();
+
+            expect(screen.getByText(/^Others may still see you/)).toBeOnTheScreen();
+        });
+
+        test('ends on the server after a reconnect', async () => {
+            const app = await turnOffWhileOffline();
+
+            await app.setOnline(true);
+            await app.refresh();
+
+            expect(await waitForRequest(app, 'endNearbyVisibility')).toBeDefined();
+        });
     });
 
     test('is still on after a restart', async () => {

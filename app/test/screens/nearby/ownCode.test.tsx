@@ -80,6 +80,7 @@ test('creates the code when the connection returns', async () => {
     const app = await renderNearbyTab(OFFLINE);
 
     await app.setOnline(true);
+    await app.refresh();
 
     expect(await screen.findByRole('img', { name: 'Your QR code' })).toBeOnTheScreen();
 });
