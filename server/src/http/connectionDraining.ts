@@ -12,6 +12,8 @@ export function drainConnectionsOnClose(server: FastifyInstance): void {
 
     server.addHook('preClose', (done) => {
         server.server.keepAliveTimeout = 1;
+        // The server still accepts connections while the other hooks run.
+        server.server.on('connection', (socket: Socket) => socket.destroy());
 
         // Node closes an idle socket only if it has served a request, and proxies and browsers connect in advance.
         for (const socket of sockets) {
