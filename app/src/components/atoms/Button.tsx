@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { IconName } from '../../assets/icons.ts';
 import type { ColorName } from '../../theme/colors.ts';
-import { DISABLED_OPACITY, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme/tokens.ts';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '../../theme/tokens.ts';
 import { useColors } from '../../theme/useColors.ts';
+import { DialogVisibilityContext } from '../dialogVisibilityContext.ts';
 import { type PressHandler, usePressGuard } from '../usePressGuard.ts';
 import { AppText } from './AppText.tsx';
 import { Icon } from './Icon.tsx';
@@ -11,12 +12,25 @@ import { Touchable } from './Touchable.tsx';
 
 type ButtonVariant = 'primary' | 'outlined' | 'text' | 'destructive';
 
-const variantColors: Record<ButtonVariant, { content: ColorName; background?: ColorName; border?: ColorName }> = {
+interface ButtonColors {
+    content: ColorName;
+    background?: ColorName;
+    border?: ColorName;
+}
+
+const variantColors: Record<ButtonVariant, ButtonColors> = {
     primary: { content: 'onPrimary', background: 'primary' },
     outlined: { content: 'primary', border: 'outlineVariant' },
     text: { content: 'primary' },
     destructive: { content: 'error', border: 'outlineVariant' },
 };
+
+/** Neutral colors, because a faded accent color still looks enabled in the dark theme. */
+function getDisabledColors(variant: ButtonVariant): ButtonColors {
+    const { background, border } = variantColors[variant];
+
+    return { content: 'outline', background: background && 'secondaryContainer', border };
+}
 
 interface ButtonProps {
     label: string;
@@ -38,8 +52,11 @@ export function Button({
 }: ButtonProps): ReactElement {
     const colors = useColors();
     const { isRunning, handlePress } = usePressGuard(onPress);
-    const { content, background, border } = variantColors[variant];
+    const isDialogVisible = use(DialogVisibilityContext);
+    const { content, background, border } = disabled ? getDisabledColors(variant) : variantColors[variant];
     const isBusy = busy || isRunning;
+    // A handler that awaits a confirmation has not started its work yet.
+    const hasSpinner = isBusy && !isDialogVisible;
 
     return (
         <Touchable
@@ -51,11 +68,10 @@ export function Button({
                 styles.button,
                 background && { backgroundColor: colors[background] },
                 border && { borderWidth: 1, borderColor: colors[border] },
-                disabled && styles.disabled,
             ]}
         >
-            {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
-            {!isBusy && icon && <Icon name={icon} color={content} size={20} />}
+            {hasSpinner && <ActivityIndicator aria-hidden color={colors[content]} />}
+            {!hasSpinner && icon && <Icon name={icon} color={content} size={20} />}
             <AppText variant="subtitle" color={content} align="center">
                 {label}
             </AppText>
@@ -70,9 +86,7 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         gap: spacing.sm,
         minHeight: TOUCH_TARGET_SIZE,
-        paddingHorizontal: spacing.md,
-        paddingVertical: spacing.sm,
+        padding: spacing.sm,
         borderRadius: radii.control,
     },
-    disabled: { opacity: DISABLED_OPACITY },
 });

@@ -1,5 +1,6 @@
 import { createContext, type PropsWithChildren, type ReactElement, use, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DialogVisibilityContext } from '../dialogVisibilityContext.ts';
 import { ConfirmDialog, type DialogContent } from './ConfirmDialog.tsx';
 
 type OpenDialog = (content: DialogContent) => Promise<boolean>;
@@ -30,7 +31,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
 
     return (
         <DialogContext value={openDialog}>
-            {children}
+            <DialogVisibilityContext value={currentRequest !== undefined}>{children}</DialogVisibilityContext>
             {currentRequest && <ConfirmDialog {...currentRequest.content} onClose={closeDialog} />}
         </DialogContext>
     );
