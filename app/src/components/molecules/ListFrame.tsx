@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens.ts';
+import { useOverflow } from '../useOverflow.ts';
 import { useRefreshControl } from '../useRefreshControl.tsx';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame.tsx';
 
@@ -27,11 +28,13 @@ export function ListFrame<Item>({
     ...listProps
 }: ListFrameProps<Item>): ReactElement {
     const refreshControl = useRefreshControl(onRefresh);
+    const { isOverflowing, measurementProps } = useOverflow();
 
     return (
-        <ScreenFrame scrollable={false} footer={footer}>
+        <ScreenFrame scrollable={false} footer={footer} hasFooterDivider={isOverflowing}>
             <FlashList
                 {...listProps}
+                {...measurementProps}
                 contentContainerStyle={styles.content}
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="on-drag"

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/tokens.ts';
 import { useColors } from '../../theme/useColors.ts';
+import { useOverflow } from '../useOverflow.ts';
 import { useRefreshControl } from '../useRefreshControl.tsx';
 
 export interface ScreenFrameProps extends PropsWithChildren {
@@ -13,14 +14,24 @@ export interface ScreenFrameProps extends PropsWithChildren {
     onRefresh?: () => Promise<unknown>;
     /** With false, the children fill the body, without a gutter. */
     scrollable?: boolean;
+    /** By default, the divider shows when the scrollable body overflows. */
+    hasFooterDivider?: boolean;
 }
 
-export function ScreenFrame({ footer, onRefresh, scrollable = true, children }: ScreenFrameProps): ReactElement {
+export function ScreenFrame({
+    footer,
+    onRefresh,
+    scrollable = true,
+    hasFooterDivider,
+    children,
+}: ScreenFrameProps): ReactElement {
     const colors = useColors();
     const insets = useSafeAreaInsets();
     const headerHeight = use(HeaderHeightContext) ?? 0;
     const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
     const refreshControl = useRefreshControl(onRefresh);
+    const { isOverflowing, measurementProps } = useOverflow();
+    const borderTopColor = (hasFooterDivider ?? isOverflowing) ? colors.outlineVariant : 'transparent';
 
     // The header and the tab bar apply their own insets.
     const safeAreaStyle = {
@@ -36,6 +47,7 @@ export function ScreenFrame({ footer, onRefresh, scrollable = true, children }: 
             <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={styles.fill}>
                 {scrollable ? (
                     <ScrollView
+                        {...measurementProps}
                         contentContainerStyle={styles.body}
                         keyboardShouldPersistTaps="handled"
                         refreshControl={refreshControl}
@@ -45,7 +57,7 @@ export function ScreenFrame({ footer, onRefresh, scrollable = true, children }: 
                 ) : (
                     <View style={styles.fill}>{children}</View>
                 )}
-                {footer ? <View style={styles.footer}>{footer}</View> : null}
+                {footer ? <View style={[styles.footer, { borderTopColor }]}>{footer}</View> : null}
             </KeyboardAvoidingView>
         </View>
     );
@@ -54,5 +66,5 @@ export function ScreenFrame({ footer, onRefresh, scrollable = true, children }: 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
     body: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
-    footer: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+    footer: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md, borderTopWidth: StyleSheet.hairlineWidth },
 });
