@@ -16,6 +16,9 @@ import { useWaitingRequestCount } from './useWaitingRequestCount.ts';
 
 const TAB_BAR_HEIGHT = 58;
 
+/** React Navigation's badge size, in points. */
+const BADGE_HEIGHT = 18;
+
 const Tab = createBottomTabNavigator<TabParamList>();
 
 function getTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
@@ -44,7 +47,12 @@ export function MainTabs(): ReactElement {
                 tabBarLabelPosition: 'below-icon',
                 tabBarAllowFontScaling: false,
                 tabBarInactiveTintColor: colors.onSurfaceVariant,
-                tabBarBadgeStyle: { end: -spacing.md, fontSize: typography.caption.fontSize, color: colors.onPrimary },
+                tabBarBadgeStyle: {
+                    end: -spacing.md,
+                    ...typography.captionStrong,
+                    lineHeight: BADGE_HEIGHT,
+                    color: colors.onPrimary,
+                },
             }}
         >
             <Tab.Screen

@@ -1,5 +1,7 @@
 import type { RatingSummary } from '@ambocard/core';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens.ts';
 import { AppText } from '../atoms/AppText.tsx';
 import { Avatar } from '../atoms/Avatar.tsx';
 import { Column } from '../atoms/Column.tsx';
@@ -33,11 +35,14 @@ export function MemberRow({
             <Row gap="md">
                 <Avatar name={isVerified ? name : null} />
                 <Column grow>
-                    <Row gap="xs">
-                        <AppText variant="subtitle" numberOfLines={2}>
-                            {name}
-                        </AppText>
-                        {isVerified && <VerifiedBadge />}
+                    <Row gap="xs" justify="space-between" wrap>
+                        <View style={styles.name}>
+                            <AppText variant="subtitle" numberOfLines={2}>
+                                {name}
+                            </AppText>
+                            {isVerified && <VerifiedBadge />}
+                        </View>
+                        {ratingSummary && <RatingLabel ratingSummary={ratingSummary} />}
                     </Row>
                     <Row gap="xs" wrap>
                         {subtitle ? (
@@ -48,9 +53,13 @@ export function MemberRow({
                         {tag}
                     </Row>
                 </Column>
-                {ratingSummary && <RatingLabel ratingSummary={ratingSummary} />}
                 {trailing}
             </Row>
         </OutlinedCard>
     );
 }
+
+const styles = StyleSheet.create({
+    // A long name takes the full width, and the rating wraps under it.
+    name: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+});

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode, { type QRCodeProps } from 'react-native-qrcode-svg';
 import { qrCodeColors } from '../../theme/colors.ts';
 import { radii, spacing } from '../../theme/tokens.ts';
@@ -8,6 +8,9 @@ import { Spinner } from '../atoms/Spinner.tsx';
 import { OutlinedCard } from './OutlinedCard.tsx';
 
 const QR_CODE_SIZE = 200;
+/** Leaves room for the controls under the code in a window lower than `COMPACT_WINDOW_HEIGHT` points. */
+const COMPACT_QR_CODE_SIZE = 144;
+const COMPACT_WINDOW_HEIGHT = 640;
 
 interface QrFrameProps extends PropsWithChildren, Pick<QRCodeProps, 'getRef'> {
     /** Null while the value is loading. */
@@ -17,16 +20,18 @@ interface QrFrameProps extends PropsWithChildren, Pick<QRCodeProps, 'getRef'> {
 }
 
 export function QrFrame({ value, label, caption, getRef, children }: QrFrameProps): ReactElement {
+    const size = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? COMPACT_QR_CODE_SIZE : QR_CODE_SIZE;
+
     return (
         <OutlinedCard>
-            <View style={styles.code}>
+            <View style={[styles.code, { width: size, height: size }]}>
                 {value === null ? (
                     <Spinner />
                 ) : (
                     <View accessible role="img" aria-label={label}>
                         <QRCode
                             value={value}
-                            size={QR_CODE_SIZE}
+                            size={size}
                             quietZone={spacing.lg}
                             color={qrCodeColors.foreground}
                             backgroundColor={qrCodeColors.background}
@@ -49,8 +54,6 @@ const styles = StyleSheet.create({
     code: {
         alignSelf: 'center',
         justifyContent: 'center',
-        width: QR_CODE_SIZE,
-        height: QR_CODE_SIZE,
         borderRadius: radii.control,
         overflow: 'hidden',
     },

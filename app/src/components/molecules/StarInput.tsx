@@ -10,17 +10,21 @@ const STAR_COUNTS = [1, 2, 3, 4, 5];
 
 interface StarInputProps {
     label: string;
+    description: string;
     /** 0 when no star is selected. */
     value: number;
     onChange: (starCount: number) => void;
 }
 
-export function StarInput({ label, value, onChange }: StarInputProps): ReactElement {
+export function StarInput({ label, description, value, onChange }: StarInputProps): ReactElement {
     const { t } = useTranslation();
 
     return (
         <View>
             <AppText variant="subtitle">{label}</AppText>
+            <AppText variant="bodySmall" color="onSurfaceVariant">
+                {description}
+            </AppText>
             <View role="radiogroup" aria-label={label} style={styles.stars}>
                 {STAR_COUNTS.map((count) => {
                     const isFilled = count <= value;
@@ -48,6 +52,6 @@ export function StarInput({ label, value, onChange }: StarInputProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-    stars: { flexDirection: 'row', marginHorizontal: -spacing.sm },
+    stars: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: -spacing.sm },
     star: { padding: spacing.sm, borderRadius: radii.round },
 });

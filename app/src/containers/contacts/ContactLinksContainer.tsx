@@ -49,7 +49,9 @@ export function ContactLinksContainer({ onDone }: { onDone: () => void }): React
             keyExtractor={(prompt) => prompt.contactKey}
             header={
                 <>
-                    <AppText>{t('links.introduction')}</AppText>
+                    <AppText variant="bodySmall" color="onSurfaceVariant">
+                        {t('links.introduction')}
+                    </AppText>
                     <InfoBox>{t('links.existingValues')}</InfoBox>
                     {hasFailed && <ContactSyncFailureBanner />}
                     {prompts.length > 1 && (

@@ -48,11 +48,13 @@ function ParameterInput({ control, name }: { control: Control<Rating>; name: Rat
 
     return (
         <Column>
-            <StarInput label={t(`common:ratingParameters.${name}`)} value={field.value} onChange={field.onChange} />
-            <InputMessage
-                error={fieldState.error && formatInputError(fieldState.error.message)}
-                hint={t(`form.questions.${name}`)}
+            <StarInput
+                label={t(`common:ratingParameters.${name}`)}
+                description={t(`form.questions.${name}`)}
+                value={field.value}
+                onChange={field.onChange}
             />
+            <InputMessage error={fieldState.error && formatInputError(fieldState.error.message)} />
         </Column>
     );
 }

@@ -132,7 +132,7 @@ describe('the list', () => {
     test('shows a first name, an age band and an average rating', async () => {
         await renderBesideSofia();
 
-        expect(screen.getByRole('button', { name: /Sofia/ })).toHaveTextContent(/Sofia.*25–34.*4\.8/);
+        expect(screen.getByRole('button', { name: /Sofia/ })).toHaveTextContent(/Sofia.*4\.8.*25–34/);
     });
 
     test('opens a request to the tapped member', async () => {

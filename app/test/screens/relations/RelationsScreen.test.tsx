@@ -32,7 +32,7 @@ test('the empty state leads to the own code', async () => {
 test('a row shows the name, the own card, the expiry and the average rating', async () => {
     await renderApp({ relations: [buildRelation({ expiresAt: '2099-02-06T12:00:00.000Z' })] });
 
-    expect(queryRow(/Erik Berg/)).toHaveTextContent(/Business · until 6 Feb 2099.*4\.6/);
+    expect(queryRow(/Erik Berg/)).toHaveTextContent(/4\.6.*Business · until 6 Feb 2099/);
 });
 
 test('a relation that ends tomorrow is marked', async () => {
