@@ -13,6 +13,7 @@ import { enterText, openTab, pressButton, pressControl, pressSystemBack } from '
 import { waitForRequest } from '../support/sentRequests.ts';
 
 const NEW_FIELD = 'Add a detail';
+const PHONE_FIELD = 'Mobile, +46 70 123 45 67';
 const EMAIL_FIELD = 'Work, alva@example.com';
 
 async function openEditor(buttonName: string, account = {}) {
@@ -96,8 +97,14 @@ describe('an existing field', () => {
         expect(await waitForRequest(app, 'putField')).toMatchObject({ body: { baseVersion: 1 } });
     });
 
+    test('shows a phone number in its display format', async () => {
+        await openEditor(PHONE_FIELD);
+
+        expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('+46 70 123 45 67');
+    });
+
     test('is not written again when it is only added to a card', async () => {
-        const app = await openEditor(EMAIL_FIELD);
+        const app = await openEditor(PHONE_FIELD);
 
         await pressControl('checkbox', 'Dating');
         await pressButton('Save');

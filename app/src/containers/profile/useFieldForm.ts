@@ -2,6 +2,7 @@ import { type Card, createFieldInputSchema, type Field, type FieldCategory, type
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { formatFieldValue } from '../../formatting/fields.ts';
 import { useEnqueue } from '../../runtime/useEnqueue.ts';
 import { useServices } from '../../services/servicesContext.ts';
 import { useProfile } from '../../store/hooks.ts';
@@ -37,7 +38,7 @@ export function useFieldForm(target: FieldEditorTarget): FieldForm {
         defaultValues: {
             category: getEditableCategory(field?.category ?? target.category),
             label: field?.label ?? '',
-            value: field?.value ?? '',
+            value: field?.category === 'phone' ? formatFieldValue(field) : (field?.value ?? ''),
         },
     });
 
