@@ -25,7 +25,7 @@ export async function createDevSession(
     const response = await fetch(`${config.apiUrl}/dev/sessions`, {
         method: 'POST',
         headers: { 'content-type': 'application/json' },
-        body: JSON.stringify(identity),
+        body: JSON.stringify({ ...identity, deviceName: 'Test phone' }),
     });
 
     return readResult('createSession', response);

@@ -23,9 +23,9 @@ export function formatCategory(category: FieldCategory): string {
     return i18n.t(`categories.${category}`);
 }
 
-/** Returns the category names in lower case, for use inside a sentence. */
+/** Returns a phrase for use inside a sentence, such as "a phone number and an address". */
 export function formatCategoryList(categories: readonly FieldCategory[]): string {
-    return formatList(categories.map((category) => formatCategory(category).toLowerCase()));
+    return formatList(categories.map((category) => i18n.t(`categoryPhrases.${category}`)));
 }
 
 export function formatFieldLabel({ category, label }: Pick<Field, 'category' | 'label'>): string {

@@ -7,7 +7,7 @@ import { useHeader } from '../navigation/useHeader.tsx';
 export function TrustShareDetailScreen({ route, navigation }: AppScreenProps<'TrustShareDetail'>): ReactElement {
     const { t } = useTranslation('trust');
 
-    useHeader(t('share.title'));
+    useHeader(t('detail.title'));
 
     return <TrustShareDetailContainer trustShareId={route.params.trustShareId} onClose={() => navigation.goBack()} />;
 }

@@ -43,9 +43,9 @@ test("a phone that was signed out remotely holds no one else's values after its 
     const { phone: newPhone } = await signInOnNewPhone(bo.identity);
     await openApp(newPhone);
     await openAccount('Devices');
-    await pressButton('Sign out Unnamed device');
+    await pressButton('Sign out Test phone');
     await pressButton('Sign out');
-    await screen.findByText('You are not signed in on any other device.');
+    await screen.findByText('You’re not signed in on any other device.');
 
     await openApp(bo.phone);
     expect(await screen.findByText('You’ve been signed out')).toBeOnTheScreen();

@@ -90,7 +90,7 @@ test('check 6: a request without a required category is "Below your criteria" an
     await pressButton('Criteria');
     await pressControl('switch', 'Phone');
     await pressButton('Save');
-    await screen.findByText('Requires phone');
+    await screen.findByText('Requires a phone number');
     await waitUntilSynced();
 
     await requestByQrCode(alva, 'E-mail only', bo);

@@ -30,7 +30,7 @@ test('opens the account once the keychain has been unlocked', async () => {
             services.secureStorage.setLocked(true);
         },
     });
-    expect(screen.getByRole('heading', { name: 'Your account could not be opened' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Your account couldn’t be opened' })).toBeOnTheScreen();
 
     services.secureStorage.setLocked(false);
     await act(() => services.appState.setForeground(true));

@@ -95,5 +95,5 @@ test('useEnqueue resolves to false and opens the dialog when the write cannot be
     const isQueued = await act(() => result.current('deleteField', { params: SAMPLE_FIELDS.email, query: {} }));
 
     expect(isQueued).toBe(false);
-    expect(await screen.findByText('That did not work')).toBeOnTheScreen();
+    expect(await screen.findByText('That didn’t work')).toBeOnTheScreen();
 });

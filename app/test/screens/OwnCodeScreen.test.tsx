@@ -27,7 +27,7 @@ test('Replace code revokes the code and shows another', async () => {
     const app = await openOwnCode({ invites: [invite] });
 
     await pressButton('Replace code');
-    await pressButton('Revoke');
+    await pressButton('Replace');
     await app.refresh();
 
     expect(await waitForRequest(app, 'revokeInvite')).toMatchObject({ params: { code: invite.code } });

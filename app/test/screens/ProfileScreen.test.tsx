@@ -33,6 +33,14 @@ test('shows the age field without a way to edit it', async () => {
     expect(screen.queryByRole('button', { name: /^Age/ })).toBeNull();
 });
 
+test('says that the other fields are self-declared', async () => {
+    await renderApp();
+
+    await openTab('Profile');
+
+    expect(screen.getByText(/Other details are self-declared/)).toBeVisible();
+});
+
 test('summarizes the criteria', async () => {
     await renderApp({
         profile: buildProfile({ criteria: { requiredCategories: ['phone', 'email'], minRating: 4, minAge: 21 } }),
@@ -40,7 +48,7 @@ test('summarizes the criteria', async () => {
 
     await openTab('Profile');
 
-    expect(screen.getByText('Requires phone and e-mail · Rating 4.0+ · Age 21+')).toBeVisible();
+    expect(screen.getByText('Requires a phone number and an e-mail address · Rating 4.0+ · Age 21+')).toBeVisible();
 });
 
 test('marks a field that was edited offline as pending', async () => {

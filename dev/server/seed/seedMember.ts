@@ -40,7 +40,11 @@ async function injectRequest<Body>(server: FastifyInstance, request: InjectOptio
 }
 
 export async function signInPerson(server: FastifyInstance, { identity }: SeedPerson): Promise<ApiCaller> {
-    const sessionRequest = { method: 'POST', url: '/dev/sessions', body: identity } as const;
+    const sessionRequest = {
+        method: 'POST',
+        url: '/dev/sessions',
+        body: { ...identity, deviceName: 'Old phone' },
+    } as const;
     const { token } = await injectRequest<{ token: string }>(server, sessionRequest);
     const headers = { authorization: `Bearer ${token}` };
 

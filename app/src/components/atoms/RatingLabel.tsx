@@ -12,7 +12,7 @@ export function RatingLabel({ ratingSummary }: { ratingSummary: RatingSummary })
     if (ratingSummary.average === null) {
         return (
             <AppText variant="bodySmall" color="onSurfaceVariant">
-                {t('rating.new')}
+                {t('rating.none')}
             </AppText>
         );
     }

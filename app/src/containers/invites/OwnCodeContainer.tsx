@@ -22,7 +22,7 @@ export function OwnCodeContainer({ isFocused, onOpenScanner, onOpenRelation }: O
     const { t } = useTranslation('invites');
     const isActive = useIsForeground() && isFocused;
     const isOnline = useIsOnline();
-    const revokeInvite = useRevokeInvite();
+    const revokeInvite = useRevokeInvite('replace');
     const invite = useInvites().find(({ kind, isRevocationPending }) => kind === 'qr' && !isRevocationPending);
     const requests = listWaitingRequests(useRelations(), useProfile().criteria);
 

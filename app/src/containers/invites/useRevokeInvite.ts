@@ -3,16 +3,16 @@ import { useConfirm } from '../../components/molecules/DialogProvider.tsx';
 import { useEnqueue } from '../../runtime/useEnqueue.ts';
 
 /** Returns a function that asks for confirmation, and resolves to whether the revocation was queued. */
-export function useRevokeInvite(): (code: string) => Promise<boolean> {
+export function useRevokeInvite(dialogKey: 'revoke' | 'replace' = 'revoke'): (code: string) => Promise<boolean> {
     const { t } = useTranslation('invites');
     const confirm = useConfirm();
     const enqueue = useEnqueue();
 
     return async (code) => {
         const isConfirmed = await confirm({
-            title: t('revoke.title'),
-            message: t('revoke.message'),
-            confirmLabel: t('revoke.action'),
+            title: t(`${dialogKey}.title`),
+            message: t(`${dialogKey}.message`),
+            confirmLabel: t(`${dialogKey}.action`),
             destructive: true,
         });
 

@@ -1,6 +1,7 @@
 import type { Field } from '@ambocard/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/atoms/AppText.tsx';
 import { IconButton } from '../../components/atoms/IconButton.tsx';
 import { RoundAction } from '../../components/atoms/RoundAction.tsx';
 import { Row } from '../../components/atoms/Row.tsx';
@@ -47,7 +48,7 @@ function SharedFieldRow({ field, onOpen }: SharedFieldRowProps): ReactElement {
 
 /** The counterpart's values, with shortcuts to call, mail and rate them. */
 export function SharedFields({ fields, onRate }: { fields: Field[]; onRate: () => void }): ReactElement {
-    const { t } = useTranslation('relations');
+    const { t } = useTranslation(['relations', 'common']);
     const { links } = useServices();
     const showSnackbar = useSnackbar();
 
@@ -81,6 +82,9 @@ export function SharedFields({ fields, onRate }: { fields: Field[]; onRate: () =
                     <SharedFieldRow key={field.id} field={field} onOpen={createOpenHandler(field)} />
                 ))}
             </RowGroup>
+            <AppText variant="caption" color="onSurfaceVariant">
+                {t('common:selfDeclared')}
+            </AppText>
         </>
     );
 }

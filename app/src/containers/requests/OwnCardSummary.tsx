@@ -9,7 +9,7 @@ import { OutlinedCard } from '../../components/molecules/OutlinedCard.tsx';
 import { formatCardName } from '../../formatting/cards.ts';
 import { formatDuration } from '../../formatting/dates.ts';
 import { formatFieldLabel, sortFields } from '../../formatting/fields.ts';
-import { formatList, joinWithDots } from '../../formatting/lists.ts';
+import { joinWithDots } from '../../formatting/lists.ts';
 import { getCardFields } from '../../selectors/cards.ts';
 import { useProfile } from '../../store/hooks.ts';
 
@@ -28,7 +28,7 @@ export function OwnCardSummary({ card, onChange }: { card: Card | undefined; onC
                     <AppText variant="subtitle">{card ? formatCardName(card) : t('card.none')}</AppText>
                     <AppText variant="bodySmall" color="onSurfaceVariant">
                         {card
-                            ? formatList(sortFields(getCardFields(card, fields)).map(formatFieldLabel))
+                            ? sortFields(getCardFields(card, fields)).map(formatFieldLabel).join(', ')
                             : t('card.noneHint')}
                     </AppText>
                 </Column>

@@ -93,7 +93,7 @@ describe('Sign out', () => {
 
         await openAccount('Sign out');
 
-        expect(await screen.findByText(/^1 change has not been sent yet, and will be lost/)).toBeOnTheScreen();
+        expect(await screen.findByText(/^1 change hasn’t been sent yet, and will be lost/)).toBeOnTheScreen();
     });
 
     test("removes the shared values from the phone's contacts", async () => {

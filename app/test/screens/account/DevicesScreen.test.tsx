@@ -59,7 +59,7 @@ test('removes a signed-out device from the list', async () => {
 
     await pressButton('Sign out');
 
-    expect(await screen.findByText('You are not signed in on any other device.')).toBeOnTheScreen();
+    expect(await screen.findByText('You’re not signed in on any other device.')).toBeOnTheScreen();
 });
 
 test('loads on a retry after a network error', async () => {

@@ -32,6 +32,12 @@ async function confirmAction(name) {
 }
 
 describe('a shared value', () => {
+    test('is shown as self-declared', async () => {
+        await openRelation({ fields: [buildField()] });
+
+        expect(await screen.findByText(/Other details are self-declared/)).toBeOnTheScreen();
+    });
+
     test('shows the time of its last update', async () => {
         await openRelation({ fields: [buildField({ label: 'Mobile', updatedAt: getTimeAfterDays(-3 / 24) })] });
 

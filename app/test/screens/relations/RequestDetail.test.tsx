@@ -55,7 +55,7 @@ test('a refused acceptance shows its reason on the request', async () => {
 test('a card that lacks a requested category shows the mismatch warning and disables Accept', async () => {
     await openRequest(buildIncomingRequest({ requestedCategories: ['address'] }));
 
-    expect(await screen.findByText('Your card does not match the request')).toBeOnTheScreen();
+    expect(await screen.findByText('Your card doesn’t match the request')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
 });
 

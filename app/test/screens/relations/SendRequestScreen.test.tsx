@@ -35,7 +35,7 @@ test("asks for the chosen categories and the sender's required ones", async () =
 test('warns when the card lacks a category that the recipient requires', async () => {
     await openInvite(await renderApp(), { requiredCategories: ['address'] });
 
-    expect(await screen.findByText('They require address')).toBeOnTheScreen();
+    expect(await screen.findByText('They require an address')).toBeOnTheScreen();
 });
 
 test("is disabled for a recipient below the sender's criteria", async () => {
@@ -83,12 +83,12 @@ describe('a request that is made offline', () => {
         await pressSystemBack();
         app.stub.setFaults({ createRelation: { errorCode: 'criteria_not_met' } });
         await app.setOnline(true);
-        await screen.findByText('1 change was not saved');
+        await screen.findByText('1 change wasn’t saved');
 
         await pressButton('Review changes');
         await pressButton(/^Open: /);
 
-        expect(await screen.findByText('The request was not sent')).toBeOnTheScreen();
+        expect(await screen.findByText('The request wasn’t sent')).toBeOnTheScreen();
     });
 
     test('returns to Relations when it is withdrawn', async () => {
@@ -108,7 +108,7 @@ describe('a request that the server refuses', () => {
         app.stub.setFaults({ createRelation: { errorCode } });
         await openInvite(app);
         await pressButton('Send request');
-        await screen.findByText('The request was not sent');
+        await screen.findByText('The request wasn’t sent');
 
         return app;
     }

@@ -6,7 +6,7 @@ import { RATING_SUMMARY } from './trustScreens.ts';
 
 test.each([
     ['4.7 (18)', 'a rated member', RATING_SUMMARY],
-    ['New', 'a member without ratings', EMPTY_RATING_SUMMARY],
+    ['No ratings', 'a member without ratings', EMPTY_RATING_SUMMARY],
 ])('a relation row shows "%s" for %s', async (expected, _description, ratingSummary) => {
     await renderApp({ relations: [buildRelation({ counterpart: buildCounterpart({ ratingSummary }) })] });
 
