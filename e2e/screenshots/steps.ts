@@ -2,6 +2,7 @@ import { API_ERRORS, getRoute, PROBLEM_CONTENT_TYPE, type ApiErrorCode, type Rou
 import type { Step } from './scene.ts';
 
 export const goOffline: Step = (phone) => phone.setOffline();
+export const goBack: Step = ({ screen }) => screen.getByLabel(/back$/).filter({ visible: true }).click();
 export const restartApp: Step = ({ page }) => page.reload();
 
 export function waitForText(text: string | RegExp): Step {

@@ -3,6 +3,7 @@ import { enterText, failRoute, goOffline, openTab, pressControl, selectInPanel }
 
 const openNearby = openTab('Nearby');
 const becomeVisible = pressControl('switch', 'Visible for 15 min');
+const openOwnCode = ['Add someone', 'Show my code'];
 const openScanner = ['Add someone', 'Scan a code'];
 const openCodeEntry = ['Add someone', 'Enter a code'];
 const openInvites = ['Add someone', 'Invite by link'];
@@ -34,7 +35,15 @@ export const NEARBY_SCENES: Scene[] = [
         steps: ['Continue', selectInPanel('This phone is at', '300 m north'), openNearby, becomeVisible],
         expectedText: 'No one nearby yet',
     },
-    { name: 'my-code', steps: ['Add someone', 'Show my code'], expectedText: /^One use/ },
+    { name: 'my-code', steps: openOwnCode, expectedText: /^One use/ },
+    { name: 'my-code-empty', loginName: 'jonas', steps: ['Continue', 'Show my code'], expectedText: /^One use/ },
+    {
+        name: 'my-code-offline',
+        loginName: 'elsa',
+        steps: ['Continue', goOffline, 'Show my code'],
+        expectedText: 'Your code needs a connection',
+    },
+    { name: 'my-code-replace', steps: [...openOwnCode, 'Replace code'], expectedText: 'Replace your code?' },
     { name: 'scanner', steps: [selectInPanel('Camera', 'granted'), ...openScanner], expectedText: /^Point the camera/ },
     { name: 'scanner-first-use', steps: openScanner, expectedText: 'Scan with your camera' },
     {
@@ -53,4 +62,5 @@ export const NEARBY_SCENES: Scene[] = [
     { name: 'invites-offline', steps: [goOffline, ...openInvites], expectedText: 'A new invite needs a connection' },
     { name: 'invites-reusable', steps: [...openInvites, 'New reusable code'], expectedText: /^For a conference/ },
     { name: 'invite', steps: [...openInvites, 'New reusable code', 'Create code'], expectedText: 'Share link' },
+    { name: 'invite-revoke', steps: [...openInvites, /^Reusable/, 'Revoke'], expectedText: 'Revoke this invite?' },
 ];

@@ -1,5 +1,5 @@
 import type { Scene } from '../scene.ts';
-import { enterText, failRoute, goOffline, openTab, pressControl } from '../steps.ts';
+import { enterText, failRoute, goBack, goOffline, openTab, pressControl } from '../steps.ts';
 
 const openProfile = openTab('Profile');
 const openCards = openTab('Cards');
@@ -35,6 +35,12 @@ export const PROFILE_SCENES: Scene[] = [
     { name: 'cards', steps: [openCards], expectedText: 'Your cards' },
     { name: 'cards-empty', loginName: 'jonas', steps: ['Continue', openCards], expectedText: 'Tap to add one' },
     { name: 'cards-options', steps: [openCards, 'Options for Work'], expectedText: 'Duplicate' },
+    { name: 'cards-in-use', steps: [openCards, 'Options for Work', 'Delete'], expectedText: /is in use$/ },
+    {
+        name: 'card-editor-discard',
+        steps: [openCards, 'New card', enterText('Card name', 'Club'), goBack],
+        expectedText: 'Discard your changes?',
+    },
     { name: 'card-editor', steps: [openCards, 'Work'], expectedText: 'Edit card' },
     {
         name: 'card-editor-invalid',

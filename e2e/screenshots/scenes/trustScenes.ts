@@ -29,6 +29,7 @@ export const TRUST_SCENES: Scene[] = [
         steps: [...openShareForm, 'Create link', 'QR code'],
         expectedText: 'Share as image',
     },
+    { name: 'trust-share-revoke', steps: [...openShareForm, 'Create link', 'Revoke'], expectedText: /^Revoke this/ },
     { name: 'ask-for-ratings', steps: [openProfile, 'Ask for ratings'], expectedText: 'How it works' },
     { name: 'trust-viewer', loginName: null, steps: [openLink(createTrustSummaryUrl)], expectedText: 'Reliability' },
     { name: 'trust-viewer-entry', loginName: null, steps: ['Check a trust code'], expectedText: 'Show summary' },
