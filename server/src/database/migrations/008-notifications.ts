@@ -23,10 +23,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
         -- The restricted role has no access to the job queue's schema, so this function runs as the owner.
         -- With the queue's exponential backoff, 10 attempts span about 3.5 hours.
-        create function enqueue_job(task_name text, payload json) returns void
+        create function enqueue_job(task_name text, payload json, job_priority integer default 0) returns void
         language plpgsql security definer set search_path = '' as $$
         begin
-            perform graphile_worker.add_job(task_name, payload, max_attempts => 10);
+            perform graphile_worker.add_job(task_name, payload, max_attempts => 10, priority => job_priority);
         end $$;
 
         revoke execute on function enqueue_job from public;
