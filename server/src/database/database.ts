@@ -1,11 +1,16 @@
 import { SESSION_LIFETIME_DAYS } from '@ambocard/core';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type pg from 'pg';
 import { ApiError } from '../http/apiError.ts';
-import { sendStatement } from './pipeline.ts';
-import { createPool } from './pool.ts';
+import { sendPreparedStatement, sendStatement } from './pipeline.ts';
+import { createPool, runWithConnection } from './pool.ts';
 import { getQueryBuilder } from './queryBuilder.ts';
 import type { MemberTransaction, SessionTransaction, Transaction } from './transaction.ts';
+
+interface MemberText {
+    memberId: string;
+    text: string;
+}
 
 /** The server's only access to its tables. An operation commits when it resolves, and rolls back when it rejects. */
 export interface Database {
@@ -15,6 +20,8 @@ export interface Database {
         tokenHash: Buffer,
         operation: (transaction: SessionTransaction) => Promise<Result>
     ): Promise<Result>;
+    /** Evaluates `expression` in a session transaction that takes one round trip instead of three. */
+    readSessionText(tokenHash: Buffer, expression: RawBuilder<string>): Promise<MemberText>;
     close(): Promise<void>;
 }
 
@@ -25,42 +32,61 @@ interface RoleSwitchRow {
 }
 
 const BEGIN = { text: 'begin' };
+const COMMIT = { text: 'commit' };
 
 const SWITCH_ROLE = {
     name: 'switch_role',
     text: `select now(), set_config('role', get_restricted_role(), true)`,
 };
 
-const AUTHENTICATE_SESSION = {
-    name: 'authenticate_session',
-    text: 'select now(), session_id as "sessionId", member_id as "memberId" from authenticate_session($1, $2)',
-};
+function createAuthentication(tokenHash: Buffer): pg.QueryConfig {
+    return {
+        name: 'authenticate_session',
+        text: 'select now(), session_id as "sessionId", member_id as "memberId" from authenticate_session($1, $2)',
+        values: [tokenHash, SESSION_LIFETIME_DAYS],
+    };
+}
 
-async function runRestrictedTransaction<Result>(
+function requireSession({ sessionId, memberId }: RoleSwitchRow): { sessionId: string; memberId: string } {
+    if (!sessionId || !memberId) {
+        throw new ApiError('unauthenticated', 'No live session has tokenHash');
+    }
+
+    return { sessionId, memberId };
+}
+
+async function beginRestrictedTransaction(client: pg.PoolClient, roleSwitch: pg.QueryConfig): Promise<RoleSwitchRow> {
+    const [, { rows }] = await Promise.all([sendStatement(client, BEGIN), sendStatement(client, roleSwitch)]);
+
+    return rows[0] as RoleSwitchRow;
+}
+
+function runRestrictedTransaction<Result>(
     pool: pg.Pool,
     roleSwitch: pg.QueryConfig,
     operation: (transaction: Transaction, row: RoleSwitchRow) => Promise<Result>
 ): Promise<Result> {
-    const client = await pool.connect().catch((error: Error) => {
-        throw new ApiError('service_unavailable', `No database connection: ${error.message}`);
-    });
-
-    try {
-        const [, { rows }] = await Promise.all([sendStatement(client, BEGIN), sendStatement(client, roleSwitch)]);
-        const row = rows[0] as RoleSwitchRow;
+    return runWithConnection(pool, async (client) => {
+        const row = await beginRestrictedTransaction(client, roleSwitch);
         const result = await operation({ db: getQueryBuilder(client), now: new Date(row.now) }, row);
-        await client.query('commit');
-        client.release();
+        await sendStatement(client, COMMIT);
 
         return result;
-    } catch (error) {
-        // Releasing with an error destroys a connection that could not roll back.
-        await client.query('rollback').then(
-            () => client.release(),
-            (rollbackError: Error) => client.release(rollbackError)
-        );
-        throw error;
-    }
+    });
+}
+
+function readSessionText(pool: pg.Pool, tokenHash: Buffer, expression: RawBuilder<string>): Promise<MemberText> {
+    return runWithConnection(pool, async (client) => {
+        const query = sql`select ${expression} as text`.compile(getQueryBuilder(client));
+        const [row, { rows }] = await Promise.all([
+            beginRestrictedTransaction(client, createAuthentication(tokenHash)),
+            sendPreparedStatement(client, query.sql, [...query.parameters]),
+            sendStatement(client, COMMIT),
+        ]);
+        const { text } = rows[0] as { text: string };
+
+        return { memberId: requireSession(row).memberId, text };
+    });
 }
 
 export function createDatabase(connectionString: string): Database {
@@ -68,17 +94,11 @@ export function createDatabase(connectionString: string): Database {
 
     return {
         runTransaction: (operation) => runRestrictedTransaction(pool, SWITCH_ROLE, operation),
-        runSessionTransaction(tokenHash, operation) {
-            const roleSwitch = { ...AUTHENTICATE_SESSION, values: [tokenHash, SESSION_LIFETIME_DAYS] };
-
-            return runRestrictedTransaction(pool, roleSwitch, (transaction, { sessionId, memberId }) => {
-                if (!sessionId || !memberId) {
-                    throw new ApiError('unauthenticated', 'No live session has tokenHash');
-                }
-
-                return operation({ ...transaction, sessionId, memberId });
-            });
-        },
+        runSessionTransaction: (tokenHash, operation) =>
+            runRestrictedTransaction(pool, createAuthentication(tokenHash), (transaction, row) =>
+                operation({ ...transaction, ...requireSession(row) })
+            ),
+        readSessionText: (tokenHash, expression) => readSessionText(pool, tokenHash, expression),
         close: () => pool.end(),
     };
 }

@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { ApiError } from '../http/apiError.ts';
 
 export const POOL_SIZE = 10;
 export const CONNECTION_OPTIONS = [
@@ -46,4 +47,28 @@ export function createPool(connectionString: string): pg.Pool {
     pool.on('connect', (client) => client.on('error', ignoreConnectionError));
 
     return pool;
+}
+
+/** Lends `operation` a connection, and rolls back its transaction if it rejects. */
+export async function runWithConnection<Result>(
+    pool: pg.Pool,
+    operation: (client: pg.PoolClient) => Promise<Result>
+): Promise<Result> {
+    const client = await pool.connect().catch((error: Error) => {
+        throw new ApiError('service_unavailable', `No database connection: ${error.message}`);
+    });
+
+    try {
+        const result = await operation(client);
+        client.release();
+
+        return result;
+    } catch (error) {
+        // Releasing with an error destroys a connection that could not roll back.
+        await client.query('rollback').then(
+            () => client.release(),
+            (rollbackError: Error) => client.release(rollbackError)
+        );
+        throw error;
+    }
 }

@@ -1,22 +1,13 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
-import { sendStatement } from './pipeline.ts';
+import { sendPreparedStatement } from './pipeline.ts';
 import type { Tables } from './tables/tables.ts';
 
-const statementNames = new Map<string, string>();
 const queryBuilders = new WeakMap<pg.PoolClient, Kysely<Tables>>();
-
-function getStatementName(text: string): string {
-    const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
-    statementNames.set(text, name);
-
-    return name;
-}
 
 function createQueryBuilder(client: pg.PoolClient): Kysely<Tables> {
     const connection = {
-        query: (text: string, values: unknown[]) =>
-            sendStatement(client, { name: getStatementName(text), text, values }),
+        query: (text: string, values: unknown[]) => sendPreparedStatement(client, text, values),
         release: () => undefined,
         // The cast drops the cursor overload of `query`, which a pipelined connection does not support.
     } as unknown as PostgresPoolClient;

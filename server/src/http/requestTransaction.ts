@@ -1,4 +1,5 @@
 import type { FastifyRequest } from 'fastify';
+import type { RawBuilder } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { SessionTransaction, Transaction } from '../database/transaction.ts';
 import { ApiError } from './apiError.ts';
@@ -46,6 +47,17 @@ export async function runMemberRequest<Result>(
     });
 
     return unwrapResult(result);
+}
+
+/** A faster runMemberRequest, for a response that is the value of one SQL expression. */
+export async function readMemberText(request: FastifyRequest, expression: RawBuilder<string>): Promise<string> {
+    const { database, callLimiter } = request.server;
+    const tokenHash = hashToken(getBearerToken(request));
+    const { text } = await callLimiter.runCountedCall(tokenHash.toString('hex'), () =>
+        database.readSessionText(tokenHash, expression)
+    );
+
+    return text;
 }
 
 /** Runs `operation` with no member, under the rate limits in the route's `config`. */

@@ -131,6 +131,17 @@ describe("direct SQL under the server's role", () => {
     });
 });
 
+test('a read in one round trip is also under row-level security', async () => {
+    const { token } = await api.createMember();
+
+    const { text } = await api.server.database.readSessionText(
+        hashToken(token),
+        sql`row_security_active('profile_field')::text`
+    );
+
+    expect(text).toBe('true');
+});
+
 test('the startup check fails when row-level security is disabled', async ({ onTestFinished }) => {
     await api.queryAsOwner('alter table profile_field disable row level security');
     onTestFinished(() => api.queryAsOwner('alter table profile_field enable row level security'));

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createCallLimiter } from '../../src/http/callLimit.ts';
 import { setUpTestApi } from '../support/testApi.ts';
 
@@ -34,4 +34,26 @@ test.each(['endRelation', 'declineRelation', 'blockCounterpart'])('%s is never r
     const response = await recipient.send(routeName, { params: { id: relationId } });
 
     expect(response.statusCode).toBe(200);
+});
+
+test('the version map counts toward the same limit', async () => {
+    const member = await api.createMember();
+    await exhaustCallLimit(member);
+
+    const response = await member.send('getRelationVersions');
+
+    expect(response.statusCode).toBe(429);
+});
+
+test('a session that was refused the version map causes no further query', async ({ onTestFinished }) => {
+    const member = await api.createMember();
+    await exhaustCallLimit(member);
+    await member.send('getRelationVersions');
+    const readSpy = vi.spyOn(api.server.database, 'readSessionText');
+    onTestFinished(() => readSpy.mockRestore());
+
+    const response = await member.send('getRelationVersions');
+
+    expect(response.statusCode).toBe(429);
+    expect(readSpy).not.toHaveBeenCalled();
 });

@@ -24,8 +24,8 @@ test.each(MEMBER_ROUTE_NAMES)('%s needs a session token', async (routeName) => {
     await expectProblem(createApiClient(api.server).call(routeName, input), 'unauthenticated', { status: 401 });
 });
 
-test('an unknown token is refused', async () => {
-    await expectProblem(createApiClient(api.server, 'unknown').call('getProfile'), 'unauthenticated');
+test.each(['getProfile', 'getRelationVersions'])('%s refuses an unknown token', async (routeName) => {
+    await expectProblem(createApiClient(api.server, 'unknown').call(routeName), 'unauthenticated');
 });
 
 test('an unknown path gets a problem response', async () => {

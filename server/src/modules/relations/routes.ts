@@ -1,7 +1,7 @@
 import type { Relation } from '@ambocard/core';
 import type { FastifyInstance } from 'fastify';
 import type { MemberTransaction } from '../../database/transaction.ts';
-import { runMemberRequest } from '../../http/requestTransaction.ts';
+import { readMemberText } from '../../http/requestTransaction.ts';
 import { addReadRoute, addRoute, addWriteRoute } from '../../http/routing.ts';
 import { sendJsonWithEtag } from '../../http/etag.ts';
 import { acceptRequest, declineRequest, sendCounterOffer } from './answerService.ts';
@@ -9,7 +9,7 @@ import { changeRelationCard } from './cardChangeService.ts';
 import { previewCounterpart } from './previewService.ts';
 import { sendRequest } from './requestService.ts';
 import { endRelation, getRelation, saveRelationSettings } from './service.ts';
-import { getRelationBatchJson, getRelationVersionsJson } from './viewQueries.ts';
+import { selectRelationBatchJson, VERSION_MAP_JSON } from './viewQueries.ts';
 
 /** The `read` step of every write route under /v1/relations/:id. */
 export function readRelation(
@@ -25,14 +25,13 @@ export function addRelationRoutes(server: FastifyInstance): void {
     addReadRoute(server, 'previewCounterpart', (transaction, { params }) => previewCounterpart(transaction, params.id));
 
     addRoute(server, 'getRelationBatch', async (request, reply) => {
-        const { relationIds } = request.body;
-        const json = await runMemberRequest(request, (transaction) => getRelationBatchJson(transaction, relationIds));
+        const json = await readMemberText(request, selectRelationBatchJson(request.body.relationIds));
 
         return reply.type('application/json').send(json);
     });
 
     addRoute(server, 'getRelationVersions', async (request, reply) =>
-        sendJsonWithEtag(reply, await runMemberRequest(request, getRelationVersionsJson))
+        sendJsonWithEtag(reply, await readMemberText(request, VERSION_MAP_JSON))
     );
 
     addWriteRoute(server, 'createRelation', {

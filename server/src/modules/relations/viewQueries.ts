@@ -65,7 +65,7 @@ export function selectRelationsByIds(relationIds: RawBuilder<string[]>): RawBuil
     return selectVisibleRelations(sql`(select * from relation_side where id = any(${relationIds}) offset 0)`);
 }
 
-/** In a stable order, so that equal maps have equal ETags. */
+/** The response of getRelationVersions as text. Its order is stable, so that equal maps have equal ETags. */
 export const VERSION_MAP_JSON = sql<string>`(
     select '{"versions":' || coalesce(json_object_agg(id, version order by id), '{}') || '}'
     from ${selectVisibleRelations(sql`relation_side`)}
@@ -123,32 +123,19 @@ export const RELATION_PROPERTIES = sql`
     ) end as "ownRating"
 `;
 
-async function selectText({ db }: Transaction, expression: RawBuilder<string>): Promise<string> {
-    const { text } = await db.selectNoFrom(expression.as('text')).executeTakeFirstOrThrow();
-
-    return text;
-}
-
-/** Returns the response of getRelationBatch as text, which the server sends without parsing it. */
-export function getRelationBatchJson(transaction: Transaction, relationIds: string[]): Promise<string> {
-    const batchJson = sql<string>`(
+/** The response of getRelationBatch as text, which the server sends without parsing it. */
+export function selectRelationBatchJson(relationIds: string[]): RawBuilder<string> {
+    return sql`(
         select '{"relations":' || coalesce(json_agg(relation), '[]') || '}'
         from (
             select ${RELATION_PROPERTIES}, ${FIELDS_JSON} as fields from ${selectRelationsByIds(sql.val(relationIds))}
         ) relation
     )`;
-
-    return selectText(transaction, batchJson);
 }
 
 /** Returns those of `relationIds` that belong to the current member. */
-export async function listRelationViews(transaction: Transaction, relationIds: string[]): Promise<Relation[]> {
-    const json = await getRelationBatchJson(transaction, relationIds);
+export async function listRelationViews({ db }: Transaction, relationIds: string[]): Promise<Relation[]> {
+    const { json } = await db.selectNoFrom(selectRelationBatchJson(relationIds).as('json')).executeTakeFirstOrThrow();
 
     return (JSON.parse(json) as RouteResponse<'getRelationBatch'>).relations;
-}
-
-/** Returns the response of getRelationVersions as text. */
-export function getRelationVersionsJson(transaction: Transaction): Promise<string> {
-    return selectText(transaction, VERSION_MAP_JSON);
 }
