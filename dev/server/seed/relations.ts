@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { CardSelection, Rating, Relation } from '@ambocard/core';
 import type { SeedMember } from './seedMember.ts';
 
-function selectCard(member: SeedMember, cardName: string): CardSelection {
+export function selectCard(member: SeedMember, cardName: string): CardSelection {
     const card = member.cards.find(({ name }) => name === cardName);
 
     if (!card) {

@@ -19,6 +19,12 @@ const addMatchingContact: Step = (phone) => phone.addContact('Erik Padel', '070-
 
 export const ACCOUNT_SCENES: Scene[] = [
     { name: 'account', steps: openAccount, expectedText: 'This phone' },
+    {
+        name: 'account-unavailable',
+        loginName: null,
+        steps: [failRoute('getProfile', 'internal_error'), (phone) => phone.openApp('maja')],
+        expectedText: 'Your account couldn’t be opened',
+    },
     { name: 'account-sign-out', steps: [...openAccount, 'Sign out'], expectedText: 'Sign out of this phone?' },
     {
         name: 'devices',

@@ -1,6 +1,7 @@
-import { NEARBY_PEOPLE } from '@ambocard/dev/server/seed/people.ts';
+import { COUNTERPARTS, NEARBY_PEOPLE } from '@ambocard/dev/server/seed/people.ts';
 import { TEST_LOGINS } from '@ambocard/dev/server/testLogins.ts';
 import { createInviteUrl } from '../../support/links.ts';
+import { receiveCounterOffer, receiveExtensionOffer } from '../counterpartSteps.ts';
 import type { Scene } from '../scene.ts';
 import { enterText, failRoute, goOffline, openLink, pressControl, selectInPanel } from '../steps.ts';
 
@@ -61,6 +62,16 @@ export const RELATION_SCENES: Scene[] = [
     { name: 'new-request-minor', steps: [openMinorInvite], expectedText: 'This person is under 18' },
     { name: 'new-request-expired', steps: [openUnknownInvite], expectedText: 'Code expired' },
     { name: 'new-request-offline', steps: [goOffline, openUnknownInvite], expectedText: /without a connection/ },
+    {
+        name: 'request-counter-offer-received',
+        steps: [receiveCounterOffer(COUNTERPARTS.freja), /Freja/],
+        expectedText: /^Freja.* made a counter-offer$/,
+    },
+    {
+        name: 'relation-extension-offer',
+        steps: [receiveExtensionOffer(COUNTERPARTS.amira), /Amira Haddad/],
+        expectedText: 'Amira has offered more time',
+    },
     { name: 'request-long-name', steps: [openLongNameInvite, 'Send request'], expectedText: /^Waiting for Maxi/ },
     { name: 'relations-long-name', steps: [allowContacts], expectedText: /^Maxi/ },
 ];
