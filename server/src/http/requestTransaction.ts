@@ -5,6 +5,7 @@ import type { SessionTransaction, Transaction } from '../database/transaction.ts
 import { ApiError } from './apiError.ts';
 import type { CallLimiter } from './callLimit.ts';
 import { getClientNetwork } from './clientAddress.ts';
+import { runInClientQueue } from './clientQueue.ts';
 import { runCodeLookup } from './codeLookupLimit.ts';
 import { getBearerToken, hashToken } from './tokens.ts';
 
@@ -65,12 +66,16 @@ export async function runPublicRequest<Result>(
     request: FastifyRequest,
     operation: (transaction: Transaction) => Promise<Result>
 ): Promise<Result> {
-    const { isCodeLookup } = request.routeOptions.config;
+    const { database } = request.server;
 
-    const result = await request.server.database.runTransaction((transaction) =>
-        isCodeLookup
-            ? runCodeLookup(transaction, getClientNetwork(request), () => operation(transaction))
-            : operation(transaction)
+    if (!request.routeOptions.config.isCodeLookup) {
+        return database.runTransaction(operation);
+    }
+
+    // One client's lookups wait for one lock. Without the queue, they could hold every connection while they wait.
+    const clientKey = getClientNetwork(request);
+    const result = await runInClientQueue(clientKey, () =>
+        database.runTransaction((transaction) => runCodeLookup(transaction, clientKey, () => operation(transaction)))
     );
 
     return unwrapResult(result);

@@ -86,3 +86,14 @@ test("a signed-in member's failed lookup counts against the member", async () =>
 
     expect(await api.queryAsOwner('select from failed_code_lookup where client_key = $1', [member.id])).toHaveLength(1);
 });
+
+test("a signed-in member's concurrent failed lookups do not exceed the limit", async () => {
+    const member = await api.createMember();
+    const input = { params: { code: UNKNOWN_TRUST_CODE } };
+
+    const responses = await Promise.all(
+        Array.from({ length: LIMITS.failedCodeLookupsPerHour + 20 }, () => member.send('getTrustSummary', input))
+    );
+
+    expect(responses.filter(({ statusCode }) => statusCode === 404).length).toBe(LIMITS.failedCodeLookupsPerHour);
+});
