@@ -1,30 +1,7 @@
 import type { Counterpart, Relation } from '@ambocard/core';
 import { i18n } from '../locales/i18n.ts';
-import { isAwaitingAnswer, isCounterpartUnknown } from '../selectors/requests.ts';
-import type { RelationView } from '../sync/views.ts';
 import { formatDate } from './dates.ts';
 import { formatMemberName } from './members.ts';
-
-export type RequestStage = 'received' | 'counterOfferReceived' | 'accepted' | 'queued' | 'sent' | 'counterOfferSent';
-
-/** Returns the step that a pending relation has reached, counting an answer that is still in the outbox. */
-export function getRequestStage(request: RelationView): RequestStage {
-    const isIncoming = request.direction === 'incoming';
-
-    if (isCounterpartUnknown(request)) {
-        return 'queued';
-    }
-
-    if (isAwaitingAnswer(request)) {
-        return isIncoming ? 'received' : 'counterOfferReceived';
-    }
-
-    if (request.pendingWrites.includes('acceptRelation')) {
-        return 'accepted';
-    }
-
-    return isIncoming ? 'counterOfferSent' : 'sent';
-}
 
 export function formatExpiry(expiresAt: string | null): string {
     return expiresAt === null

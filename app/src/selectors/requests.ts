@@ -33,3 +33,24 @@ export function isBelowCriteria(request: RelationView, criteria: Criteria): bool
 export function isCounterpartUnknown({ counterpart }: Relation): boolean {
     return counterpart.ageBand === null && !counterpart.isDeleted;
 }
+
+type RequestStage = 'received' | 'counterOfferReceived' | 'accepted' | 'queued' | 'sent' | 'counterOfferSent';
+
+/** Returns the step that a pending relation has reached, counting an answer that is still in the outbox. */
+export function getRequestStage(request: RelationView): RequestStage {
+    const isIncoming = request.direction === 'incoming';
+
+    if (isCounterpartUnknown(request)) {
+        return 'queued';
+    }
+
+    if (isAwaitingAnswer(request)) {
+        return isIncoming ? 'received' : 'counterOfferReceived';
+    }
+
+    if (request.pendingWrites.includes('acceptRelation')) {
+        return 'accepted';
+    }
+
+    return isIncoming ? 'counterOfferSent' : 'sent';
+}

@@ -13,7 +13,7 @@ import { useRuntime } from '../../runtime/useRuntime.ts';
 import { useProfile, useRelations } from '../../store/hooks.ts';
 import type { CardView } from '../../sync/views.ts';
 import type { FieldEditorTarget } from '../profile/useFieldForm.ts';
-import { SyncStatusBanner } from '../SyncStatusBanner.tsx';
+import { SyncStatusBanner } from '../sync/SyncStatusBanner.tsx';
 import { CardActionSheet } from './CardActionSheet.tsx';
 import { findRelationsUsingCards } from '../../selectors/cards.ts';
 import type { CardEditorTarget } from './useCardForm.ts';

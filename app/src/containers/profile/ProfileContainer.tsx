@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/atoms/AppText.tsx';
 import { PendingSyncTag } from '../../components/atoms/PendingSyncTag.tsx';
 import { IdentityCard } from '../../components/molecules/IdentityCard.tsx';
 import { InfoBox } from '../../components/molecules/InfoBox.tsx';
@@ -10,7 +11,7 @@ import { formatCriteria } from '../../formatting/criteria.ts';
 import { formatAverage } from '../../formatting/members.ts';
 import { useRuntime } from '../../runtime/useRuntime.ts';
 import { useProfile } from '../../store/hooks.ts';
-import { SyncStatusBanner } from '../SyncStatusBanner.tsx';
+import { SyncStatusBanner } from '../sync/SyncStatusBanner.tsx';
 import { OwnFieldList } from './OwnFieldList.tsx';
 import type { FieldEditorTarget } from './useFieldForm.ts';
 
@@ -80,6 +81,9 @@ export function ProfileContainer({
                 }}
             />
             <OwnFieldList fields={fields} onEditField={(fieldId) => onOpenFieldEditor({ fieldId })} />
+            <AppText variant="caption" color="onSurfaceVariant">
+                {t('common:selfDeclared')}
+            </AppText>
             {fields.every((field) => field.category === 'age') && <InfoBox>{t('noFields')}</InfoBox>}
             <ProfileLinks {...linkProps} />
         </ScreenFrame>

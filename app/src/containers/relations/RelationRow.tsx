@@ -9,10 +9,10 @@ import { formatCardName, formatCardTerms } from '../../formatting/cards.ts';
 import { formatTimeLeft } from '../../formatting/dates.ts';
 import { joinWithDots } from '../../formatting/lists.ts';
 import { formatMemberName } from '../../formatting/members.ts';
-import { formatClosure, formatExpiry, getRequestStage } from '../../formatting/relations.ts';
+import { formatClosure, formatExpiry } from '../../formatting/relations.ts';
 import { getServerDate } from '../../runtime/serverClock.ts';
 import { useClockValue } from '../../runtime/useClockValue.ts';
-import { isCounterpartUnknown } from '../../selectors/requests.ts';
+import { getRequestStage, isCounterpartUnknown } from '../../selectors/requests.ts';
 import { useProfile } from '../../store/hooks.ts';
 import type { RelationView } from '../../sync/views.ts';
 

@@ -12,7 +12,7 @@ import { formatPurpose } from '../../formatting/cards.ts';
 import { useRuntime } from '../../runtime/useRuntime.ts';
 import { useRelations } from '../../store/hooks.ts';
 import { ContactSyncBanner } from '../contacts/ContactSyncBanner.tsx';
-import { SyncStatusBanner } from '../SyncStatusBanner.tsx';
+import { SyncStatusBanner } from '../sync/SyncStatusBanner.tsx';
 import { BelowCriteriaToggle } from './BelowCriteriaToggle.tsx';
 import { NoRelationsView } from './NoRelationsView.tsx';
 import { NotificationPermissionRow } from './NotificationPermissionRow.tsx';
@@ -103,7 +103,7 @@ export function RelationsContainer({
                         value={purpose}
                         onChange={setPurpose}
                     />
-                    <ContactSyncBanner onOpenContactLinks={onOpenContactLinks} />
+                    {query === '' && <ContactSyncBanner onOpenContactLinks={onOpenContactLinks} />}
                 </>
             }
             empty={
@@ -112,7 +112,7 @@ export function RelationsContainer({
             listFooter={
                 <>
                     {pastRow}
-                    <NotificationPermissionRow />
+                    {query === '' && <NotificationPermissionRow />}
                 </>
             }
         />

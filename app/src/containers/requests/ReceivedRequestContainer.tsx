@@ -7,10 +7,10 @@ import { ButtonRow } from '../../components/molecules/ButtonRow.tsx';
 import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
 import { formatCategoryList } from '../../formatting/fields.ts';
 import { formatMemberName } from '../../formatting/members.ts';
-import { formatShortName, getRequestStage } from '../../formatting/relations.ts';
+import { formatShortName } from '../../formatting/relations.ts';
 import { getCardCategories } from '../../selectors/cards.ts';
 import { suggestCard } from '../../selectors/cardSuggestion.ts';
-import { findUnmetRequestCriteria } from '../../selectors/requests.ts';
+import { findUnmetRequestCriteria, getRequestStage } from '../../selectors/requests.ts';
 import { useProfile } from '../../store/hooks.ts';
 import type { RelationView } from '../../sync/views.ts';
 import { RejectionBanners } from '../relations/RejectionBanners.tsx';
@@ -76,6 +76,16 @@ export function ReceivedRequestContainer({ request, onEditCard }: ReceivedReques
                 {...request}
                 title={t(`headings.${getRequestStage(request)}`, { name: formatMemberName(counterpart) })}
             />
+            {isMismatch && (
+                <Banner
+                    tone="warning"
+                    title={t('mismatch.title')}
+                    message={t('mismatch.message', {
+                        name: formatShortName(counterpart),
+                        categories: formatCategoryList(missingCategories),
+                    })}
+                />
+            )}
             <CriteriaOverride
                 unmetCriteria={unmetCriteria}
                 isOverridden={isOverridden}
@@ -86,16 +96,6 @@ export function ReceivedRequestContainer({ request, onEditCard }: ReceivedReques
                 <OwnCardSelect {...cardChoice} onSelect={({ id }) => setCardId(id)} />
             ) : (
                 <OwnCardSummary card={card} />
-            )}
-            {isMismatch && (
-                <Banner
-                    tone="warning"
-                    title={t('mismatch.title')}
-                    message={t('mismatch.message', {
-                        name: formatShortName(counterpart),
-                        categories: formatCategoryList(missingCategories),
-                    })}
-                />
             )}
             {card && counterpartOffer && <ExpiryInfo cards={[card, counterpartOffer]} />}
             <CardSheet

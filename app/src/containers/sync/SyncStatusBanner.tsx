@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../components/molecules/Banner.tsx';
-import { useRuntime } from '../runtime/useRuntime.ts';
-import { useOutbox, useSyncStatus } from '../store/hooks.ts';
-import { UnreadableChangesBanner } from './sync/UnreadableChangesBanner.tsx';
+import { Banner } from '../../components/molecules/Banner.tsx';
+import { useRuntime } from '../../runtime/useRuntime.ts';
+import { useOutbox, useSyncStatus } from '../../store/hooks.ts';
+import { UnreadableChangesBanner } from './UnreadableChangesBanner.tsx';
 
 interface SyncStatusBannerProps {
     onOpenPendingChanges: () => void;
