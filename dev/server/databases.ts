@@ -79,9 +79,9 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
 
     await prepareDatabase(databaseUrl);
 
-    async function drop(): Promise<void> {
+    async function dropDatabase(): Promise<void> {
         await runMaintenanceStatement(`drop database ${databaseName} with (force)`);
     }
 
-    return { databaseUrl, drop };
+    return { databaseUrl, drop: dropDatabase };
 }

@@ -43,14 +43,14 @@ export async function startDevBackend(options: DevBackendOptions): Promise<DevBa
     const worker = await startJobWorker(databaseUrl, { database, pushGateway: pushRecorder, log });
     await server.listen({ host, port });
 
-    async function stop(): Promise<void> {
+    async function stopBackend(): Promise<void> {
         stopNearbyPings?.();
         await worker.stop();
         await server.close();
         await openIdProvider.close();
     }
 
-    return { url: publicUrl, databaseUrl, stop };
+    return { url: publicUrl, databaseUrl, stop: stopBackend };
 }
 
 /** Starts the whole backend on a new database and a free port. `stop` also drops the database. */

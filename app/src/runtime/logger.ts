@@ -4,3 +4,8 @@ import createDebug, { type Debugger } from 'debug';
 export function createLogger(name: string): Debugger {
     return createDebug(`ambocard:${name}`);
 }
+
+/** Returns what may be logged of an error whose message can quote a token or a field value. */
+export function getErrorName(error: unknown): string {
+    return error instanceof Error ? error.name : typeof error;
+}

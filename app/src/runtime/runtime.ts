@@ -36,7 +36,7 @@ function createRuntime(services: Services): Runtime {
     const enqueue: Enqueue = async (routeName, input, recipient) =>
         requireMemberSync().enqueue(routeName, input, recipient);
     const contactSync = createContactSync({ services, enqueue });
-    const sessionManager = createSessionManager({ services, stores, clearContacts: contactSync.clear });
+    const sessionManager = createSessionManager({ services, stores, clearContacts: contactSync.clearContacts });
     const { getMemberSync, endSession, signIn } = sessionManager;
     const { revokeToken, retryRevocations } = createTokenRevocation(services);
 

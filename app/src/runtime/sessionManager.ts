@@ -4,7 +4,7 @@ import { createTaskQueue } from '../sync/concurrency.ts';
 import { purgeMemberStorage } from '../sync/memberStorage.ts';
 import { openMemberSync, type Credentials, type MemberSync } from '../sync/memberSync.ts';
 import { createCredentialStorage } from './credentialStorage.ts';
-import { createLogger } from './logger.ts';
+import { createLogger, getErrorName } from './logger.ts';
 import { loadClockOffset } from './serverClock.ts';
 
 const log = createLogger('session');
@@ -122,7 +122,7 @@ export function createSessionManager({ services, stores, clearContacts }: Sessio
                 await runInOrder(async () => memberSync ?? openStoredSession());
                 await settleStatus();
             } catch (error) {
-                log('The stored session is unreadable: %s', error instanceof Error ? error.name : typeof error);
+                log('The stored session is unreadable: %s', getErrorName(error));
                 stores.session.setState({ status: 'unavailable' });
             }
         },

@@ -3,7 +3,7 @@ import { createApiClient } from '../api/apiClient.ts';
 import { isTransientError } from '../api/errors.ts';
 import type { Services } from '../services/services.ts';
 import { createTaskQueue } from '../sync/concurrency.ts';
-import { createLogger } from './logger.ts';
+import { createLogger, getErrorName } from './logger.ts';
 
 const log = createLogger('revocation');
 
@@ -19,7 +19,7 @@ export interface TokenRevocation {
 }
 
 function logFailure(error: unknown): void {
-    log('A token was not revoked: %s', error instanceof Error ? error.name : typeof error);
+    log('A token was not revoked: %s', getErrorName(error));
 }
 
 /** A refusal means that the session has ended already. */

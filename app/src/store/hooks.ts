@@ -5,7 +5,7 @@ import { useServices } from '../services/servicesContext.ts';
 import type { OutboxState } from '../sync/outbox/outbox.ts';
 import type { InviteView, MemberView, ProfileView, RelationView, TrustShareView } from '../sync/views.ts';
 import type { SyncStatusState } from './syncStatusStore.ts';
-import type { SessionState } from './sessionStore.ts';
+import type { SignInState } from './sessionStore.ts';
 
 interface SyncStatus extends SyncStatusState {
     isOnline: boolean;
@@ -17,7 +17,7 @@ function useView<Value>(selector: (view: MemberView) => Value): Value {
     return useStore(useRuntime().stores.view, selector);
 }
 
-export function useSession(): SessionState {
+export function useSession(): SignInState {
     return useStore(useRuntime().stores.session);
 }
 

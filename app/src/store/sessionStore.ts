@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface SessionState {
+export interface SignInState {
     /** `unavailable` means that the token is unreadable, or that the profile is neither cached nor reachable. */
     status: 'loading' | 'unavailable' | 'signedOut' | 'signedIn';
     /** The member has verified since the app was launched. */
@@ -9,6 +9,6 @@ export interface SessionState {
     hasExpired: boolean;
 }
 
-export function createSessionStore(): StoreApi<SessionState> {
-    return createStore<SessionState>(() => ({ status: 'loading', isNewSignIn: false, hasExpired: false }));
+export function createSessionStore(): StoreApi<SignInState> {
+    return createStore<SignInState>(() => ({ status: 'loading', isNewSignIn: false, hasExpired: false }));
 }

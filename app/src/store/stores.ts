@@ -2,13 +2,13 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { MemberView } from '../sync/views.ts';
 import { createErrorDialogStore, type ErrorDialogState } from './errorDialogStore.ts';
 import { createSyncStatusStore, type SyncStatusState } from './syncStatusStore.ts';
-import { createSessionStore, type SessionState } from './sessionStore.ts';
+import { createSessionStore, type SignInState } from './sessionStore.ts';
 import { createViewStore } from './viewStore.ts';
 
 export interface Stores {
     errorDialog: StoreApi<ErrorDialogState>;
     syncStatus: StoreApi<SyncStatusState>;
-    session: StoreApi<SessionState>;
+    session: StoreApi<SignInState>;
     view: StoreApi<MemberView>;
 }
 

@@ -25,14 +25,14 @@ async function renderAppWithRejectedEdit() {
     const app = await renderAppWithQueuedEdit();
     app.stub.setFaults({ putField: { errorCode: 'version_conflict' } });
     await app.setOnline(true);
-    await screen.findByText('1 change was not saved');
+    await screen.findByText('1 change wasn’t saved');
 }
 
 describe('the status banner', () => {
     test('says that the app is offline, and counts the waiting changes', async () => {
         await renderAppWithQueuedEdit();
 
-        expect(screen.getByRole('alert', { name: /You are offline/ })).toHaveTextContent(
+        expect(screen.getByRole('alert', { name: /You’re offline/ })).toHaveTextContent(
             /1 change is waiting to be sent/
         );
     });
@@ -43,7 +43,7 @@ describe('the status banner', () => {
 
         await act(() => editField(app, 'new@example.com'));
 
-        expect(await screen.findByText('Ambocard cannot be reached')).toBeOnTheScreen();
+        expect(await screen.findByText('Ambocard can’t be reached')).toBeOnTheScreen();
     });
 
     test('says when a stored change is damaged', async () => {
@@ -52,7 +52,7 @@ describe('the status banner', () => {
                 services.keyValueStorage.setItems([[`member/${SAMPLE_MEMBER.id}/v1/outbox/1`, '{']]),
         });
 
-        expect(screen.getByRole('alert', { name: /1 change was not saved/ })).toHaveTextContent(/damaged/);
+        expect(screen.getByRole('alert', { name: /1 change wasn’t saved/ })).toHaveTextContent(/damaged/);
     });
 
     test('goes away after a reconnect', async () => {
@@ -60,7 +60,7 @@ describe('the status banner', () => {
 
         await app.setOnline(true);
 
-        await waitFor(() => expect(screen.queryByRole('alert', { name: /offline|cannot be reached/ })).toBeNull());
+        await waitFor(() => expect(screen.queryByRole('alert', { name: /offline|can’t be reached/ })).toBeNull());
     });
 });
 
@@ -76,7 +76,7 @@ test.each([
         'putCriteria',
         { body: { requiredCategories: ['phone'], minRating: null, minAge: 18 } },
         'Change your criteria',
-        'Must share: phone · Minimum age: 18',
+        'Requires a phone number · Age 18+',
     ],
     ['changeRelationCard', { params, body: CARD_SELECTION }, 'Change your card for Erik Berg', 'Card: Social'],
     ['putRating', { params, body: SAMPLE_RATING }, 'Rate Erik Berg', /Honesty 5/],

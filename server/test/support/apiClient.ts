@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 
 /** A client of the route table. `send` returns the raw response; `call` returns the body or throws the problem. */
 export function createApiClient(server, token) {
-    function send(routeName, input = {}, headers = {}) {
+    function sendRequest(routeName, input = {}, headers = {}) {
         return server.inject({
             method: getRoute(routeName).method,
             url: buildRouteUrl(routeName, input),
@@ -12,8 +12,8 @@ export function createApiClient(server, token) {
         });
     }
 
-    async function call(routeName, input, headers) {
-        const response = await send(routeName, input, headers);
+    async function callRoute(routeName, input, headers) {
+        const response = await sendRequest(routeName, input, headers);
 
         if (response.statusCode >= 400) {
             const problem = problemSchema.parse(response.json());
@@ -28,7 +28,7 @@ export function createApiClient(server, token) {
         return body;
     }
 
-    return { send, call };
+    return { send: sendRequest, call: callRoute };
 }
 
 export function expectProblem(promise, code, properties = {}) {

@@ -1,11 +1,11 @@
 import { CODE_FORMATS, parseCode } from '@ambocard/core';
 import { useEffect, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { NetworkError } from '../../api/errors.ts';
 import { AppText } from '../../components/atoms/AppText.tsx';
 import { Button } from '../../components/atoms/Button.tsx';
-import { TextField } from '../../components/atoms/TextField.tsx';
+import { CodeField } from '../../components/molecules/CodeField.tsx';
 import { InfoBox } from '../../components/molecules/InfoBox.tsx';
 import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
 import { usePressGuard } from '../../components/usePressGuard.ts';
@@ -23,11 +23,10 @@ export function EnterCodeContainer({ onDirtyChange, onCodeEntered }: EnterCodeCo
     const { t } = useTranslation(['invites', 'common']);
     const { callApi } = useRuntime();
     const isOnline = useIsOnline();
-    const { control, handleSubmit, setError } = useForm({ defaultValues: { text: '' } });
-    const { field, fieldState } = useController({ control, name: 'text' });
+    const { control, formState, handleSubmit, setError } = useForm({ defaultValues: { text: '' } });
     const { isRunning, handlePress } = usePressGuard(handleSubmit(({ text }) => submitCode(text)));
 
-    useEffect(() => onDirtyChange(fieldState.isDirty), [fieldState.isDirty, onDirtyChange]);
+    useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
 
     async function submitCode(text: string): Promise<void> {
         const code = parseCode('invite', text);
@@ -55,19 +54,7 @@ export function EnterCodeContainer({ onDirtyChange, onCodeEntered }: EnterCodeCo
             <AppText variant="bodySmall" color="onSurfaceVariant">
                 {t('enterCode.intro')}
             </AppText>
-            <TextField
-                label={t('enterCode.label')}
-                placeholder="XXXX-XXXX-XXXX"
-                value={field.value}
-                error={fieldState.error?.message}
-                autoCapitalize="characters"
-                autoComplete="off"
-                autoCorrect={false}
-                autoFocus
-                returnKeyType="go"
-                onChangeText={field.onChange}
-                onSubmitEditing={handlePress}
-            />
+            <CodeField control={control} kind="invite" label={t('enterCode.label')} onSubmit={handlePress} />
             {!isOnline && <InfoBox icon="offline">{t('offlineHint')}</InfoBox>}
         </ScreenFrame>
     );

@@ -1,7 +1,7 @@
-import { type Card, type FieldCategory, listCategories, shouldPreselectCard } from '@ambocard/core';
+import { type Card, type FieldCategory, shouldPreselectCard } from '@ambocard/core';
 import { useState } from 'react';
 import { useProfile, useRelations } from '../../store/hooks.ts';
-import { findRelationsUsingCards, getCardFields } from '../../selectors/cards.ts';
+import { findRelationsUsingCards, getCardCategories } from '../../selectors/cards.ts';
 import type { FieldEditorTarget } from './useFieldForm.ts';
 
 export interface CardChecklist {
@@ -22,7 +22,7 @@ export function useCardChecklist(target: FieldEditorTarget, category: FieldCateg
     function isCheckedByDefault(card: Card): boolean {
         const usage = {
             presetKey: card.presetKey,
-            categories: listCategories(getCardFields(card, fields)),
+            categories: getCardCategories(card, fields),
             isInOpenRelation: findRelationsUsingCards(relations, [card]).length > 0,
         };
 

@@ -1,8 +1,9 @@
-import { RATING_PARAMETERS, type Criteria, type RouteBody } from '@ambocard/core';
+import { RATING_PARAMETERS, type RouteBody } from '@ambocard/core';
 import { formatCardName, formatCardTerms } from '../../formatting/cards.ts';
-import { formatCategoryList, formatFieldLabel, formatFieldValue } from '../../formatting/fields.ts';
+import { formatCriteria } from '../../formatting/criteria.ts';
+import { formatFieldLabel, formatFieldValue } from '../../formatting/fields.ts';
 import { formatList, joinWithDots } from '../../formatting/lists.ts';
-import { formatAverage, formatMemberName } from '../../formatting/members.ts';
+import { formatMemberName } from '../../formatting/members.ts';
 import { i18n } from '../../locales/i18n.ts';
 import { getRecordId, type OutboxItem } from '../../sync/outbox/outboxItem.ts';
 import type { ProfileView, RelationView } from '../../sync/views.ts';
@@ -32,15 +33,6 @@ export function formatChangeTitle(item: OutboxItem, profile: ProfileView, relati
         default:
             return i18n.t(`sync:changes.${item.routeName}`, { name });
     }
-}
-
-function formatCriteria({ requiredCategories, minRating, minAge }: Criteria): string {
-    return joinWithDots([
-        requiredCategories.length > 0 &&
-            i18n.t('sync:values.requiredCategories', { categories: formatCategoryList(requiredCategories) }),
-        minRating !== null && i18n.t('sync:values.minRating', { rating: formatAverage(minRating) }),
-        minAge !== null && i18n.t('sync:values.minAge', { age: minAge }),
-    ]);
 }
 
 function formatSettings({ note, contactSyncEnabled }: RouteBody<'updateRelationSettings'>): string {

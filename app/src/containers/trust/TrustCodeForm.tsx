@@ -1,10 +1,10 @@
 import { CODE_FORMATS, parseCode } from '@ambocard/core';
 import { useEffect, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/atoms/AppText.tsx';
 import { Button } from '../../components/atoms/Button.tsx';
-import { TextField } from '../../components/atoms/TextField.tsx';
+import { CodeField } from '../../components/molecules/CodeField.tsx';
 import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
 
 interface TrustCodeFormProps {
@@ -15,14 +15,13 @@ interface TrustCodeFormProps {
 
 export function TrustCodeForm({ initialText, onDirtyChange, onSubmit }: TrustCodeFormProps): ReactElement {
     const { t } = useTranslation('trust');
-    const { control, handleSubmit, setError } = useForm({ defaultValues: { text: initialText } });
-    const { field, fieldState } = useController({ control, name: 'text' });
+    const { control, formState, handleSubmit, setError } = useForm({ defaultValues: { text: initialText } });
 
     useEffect(() => {
-        onDirtyChange(fieldState.isDirty);
+        onDirtyChange(formState.isDirty);
 
         return () => onDirtyChange(false);
-    }, [fieldState.isDirty, onDirtyChange]);
+    }, [formState.isDirty, onDirtyChange]);
 
     const submitCode = handleSubmit(({ text }) => {
         const code = parseCode('trust', text);
@@ -39,19 +38,7 @@ export function TrustCodeForm({ initialText, onDirtyChange, onSubmit }: TrustCod
             <AppText variant="bodySmall" color="onSurfaceVariant">
                 {t('viewer.introduction')}
             </AppText>
-            <TextField
-                label={t('viewer.label')}
-                placeholder="XXXX-XXXX"
-                value={field.value}
-                error={fieldState.error?.message}
-                autoCapitalize="characters"
-                autoComplete="off"
-                autoCorrect={false}
-                autoFocus
-                returnKeyType="go"
-                onChangeText={field.onChange}
-                onSubmitEditing={() => submitCode()}
-            />
+            <CodeField control={control} kind="trust" label={t('viewer.label')} onSubmit={submitCode} />
         </ScreenFrame>
     );
 }

@@ -8,16 +8,16 @@ import { EidWebViewModal } from './EidWebViewModal.tsx';
 export function createWebViewBrowser(links: Links): EidBrowser & { BrowserModal: ComponentType } {
     const store = createStore<{ request: WebViewRequest | null }>(() => ({ request: null }));
 
-    function close(): void {
+    function closeModal(): void {
         store.setState({ request: null });
     }
 
-    function open(request: BrowserRequest): Promise<BrowserOutcome> {
+    function openModal(request: BrowserRequest): Promise<BrowserOutcome> {
         const outcome = new Promise<BrowserOutcome>((resolve) => {
             store.setState({ request: { ...request, onOutcome: resolve } });
         });
 
-        return outcome.finally(close);
+        return outcome.finally(closeModal);
     }
 
     function BrowserModal(): ReactElement | null {
@@ -26,5 +26,5 @@ export function createWebViewBrowser(links: Links): EidBrowser & { BrowserModal:
         return request && <EidWebViewModal {...request} links={links} />;
     }
 
-    return { open, close, BrowserModal };
+    return { open: openModal, close: closeModal, BrowserModal };
 }

@@ -1,5 +1,5 @@
 import type { Member, Relation } from '@ambocard/core';
-import { createLogger } from '../../runtime/logger.ts';
+import { createLogger, getErrorName } from '../../runtime/logger.ts';
 import { createContactSyncStore } from '../../store/contactSyncStore.ts';
 import { coalesceCalls } from '../concurrency.ts';
 import { hasContact } from './contactLink.ts';
@@ -25,7 +25,7 @@ export interface ContactSync {
     setEnabled: (isEnabled: boolean) => Promise<void>;
     applyLinkChoices: (choices: LinkChoices) => Promise<void>;
     /** Removes every written value. Rejects while one may remain, and then retries on each return to the foreground. */
-    clear: () => Promise<void>;
+    clearContacts: () => Promise<void>;
 }
 
 export function createContactSync({ services, enqueue }: Omit<SyncDependencies, 'store'>): ContactSync {
@@ -52,7 +52,7 @@ export function createContactSync({ services, enqueue }: Omit<SyncDependencies, 
                 await runSync(dependencies, request);
             }
         } catch (error) {
-            log('Contact sync failed: %s', error instanceof Error ? error.name : typeof error);
+            log('Contact sync failed: %s', getErrorName(error));
             isScanRequired = true;
             store.setState({ hasFailed: true });
         }
@@ -64,7 +64,7 @@ export function createContactSync({ services, enqueue }: Omit<SyncDependencies, 
         return requestRun();
     }
 
-    async function clear(): Promise<void> {
+    async function clearContacts(): Promise<void> {
         source = SIGNED_OUT_SOURCE;
         await scanContacts();
 
@@ -85,7 +85,7 @@ export function createContactSync({ services, enqueue }: Omit<SyncDependencies, 
     return {
         store,
         scanContacts,
-        clear,
+        clearContacts,
         reconcile({ country }, relations) {
             source = { country, relations };
 

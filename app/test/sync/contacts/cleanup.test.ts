@@ -5,7 +5,7 @@ test("removes every written value, and keeps the user's own", async () => {
     const { phone } = await createSyncedPhone();
     addUserEntry(phone, { value: '08-123 456' });
 
-    await phone.contactSync.clear();
+    await phone.contactSync.clearContacts();
 
     expect(phone.getValues()).toEqual([['08-123 456']]);
 });
@@ -13,7 +13,7 @@ test("removes every written value, and keeps the user's own", async () => {
 test('leaves nothing in storage', async () => {
     const { phone } = await createSyncedPhone();
 
-    await phone.contactSync.clear();
+    await phone.contactSync.clearContacts();
 
     expect(phone.storage.size).toBe(0);
 });
@@ -23,7 +23,7 @@ test('removes the values of a run that is still in progress', async () => {
     const { createContact } = phone.addressBook;
     let cleanup;
     jest.spyOn(phone.addressBook, 'createContact').mockImplementation((contact) => {
-        cleanup = phone.contactSync.clear();
+        cleanup = phone.contactSync.clearContacts();
 
         return createContact(contact);
     });
@@ -36,7 +36,7 @@ test('removes the values of a run that is still in progress', async () => {
 
 test('restores no value on a later scan', async () => {
     const { phone } = await createSyncedPhone();
-    await phone.contactSync.clear();
+    await phone.contactSync.clearContacts();
 
     await phone.contactSync.scanContacts();
 
@@ -45,7 +45,7 @@ test('restores no value on a later scan', async () => {
 
 test('lets the next sign-in fill the same contact', async () => {
     const { phone } = await createSyncedPhone();
-    await phone.contactSync.clear();
+    await phone.contactSync.clearContacts();
 
     await phone.syncRelations();
 
@@ -57,7 +57,7 @@ test('resolves without permission when nothing was written', async () => {
     phone.addressBook.setPermission('denied');
     await phone.syncRelations([buildRelation()]);
 
-    await expect(phone.contactSync.clear()).resolves.toBeUndefined();
+    await expect(phone.contactSync.clearContacts()).resolves.toBeUndefined();
 });
 
 test.each([0, 1, 2, 3, 4, 5])(
@@ -66,10 +66,10 @@ test.each([0, 1, 2, 3, 4, 5])(
         const phone = createPhone();
         await phone.syncRelations([buildRelation(), buildRelation()]);
         phone.crashAfterWrites(writeCount);
-        await expect(phone.contactSync.clear()).rejects.toThrow('Contact entries may remain');
+        await expect(phone.contactSync.clearContacts()).rejects.toThrow('Contact entries may remain');
         phone.restartApp();
 
-        await phone.contactSync.clear();
+        await phone.contactSync.clearContacts();
 
         expect(phone.getValues()).toEqual([[], []]);
     }
@@ -81,7 +81,7 @@ test.each([3, 4, 5, 6])('removes the values of a first run that crashed after %i
     await phone.syncRelations([buildRelation()]);
     phone.restartApp();
 
-    await phone.contactSync.clear();
+    await phone.contactSync.clearContacts();
 
     expect(phone.getValues().flat()).toEqual([]);
 });
@@ -90,7 +90,7 @@ describe('after a sign-out with the permission withdrawn', () => {
     async function createPhoneWithUnfinishedCleanup() {
         const { phone } = await createSyncedPhone();
         phone.addressBook.setPermission('blocked');
-        await expect(phone.contactSync.clear()).rejects.toThrow('permission=blocked');
+        await expect(phone.contactSync.clearContacts()).rejects.toThrow('permission=blocked');
         phone.addressBook.setPermission('granted');
 
         return phone;

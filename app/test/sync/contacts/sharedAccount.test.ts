@@ -33,7 +33,7 @@ test("does not change the other member's contacts in a scan", async () => {
 test("keeps the other member's values on a sign-out", async () => {
     const { phone } = await createPhones();
 
-    await phone.contactSync.clear();
+    await phone.contactSync.clearContacts();
 
     expect(phone.getValues()).toEqual([[], [OTHER_NUMBER]]);
 });

@@ -106,7 +106,7 @@ export const EXTERNAL_STEPS = {
 const syncRelations = (phone) => phone.syncRelations();
 
 async function signOutAndIn(phone) {
-    await Promise.allSettled([phone.contactSync.clear()]);
+    await Promise.allSettled([phone.contactSync.clearContacts()]);
     await phone.syncRelations();
 }
 

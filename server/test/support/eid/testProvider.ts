@@ -75,8 +75,8 @@ function createSilentProvider(issuer, configuration) {
  */
 export async function startTestProvider({ tls, middleware, ...options }) {
     const server = (tls ? https.createServer(tls) : http.createServer()).listen(0, '127.0.0.1');
-    const stop = () => server.close().closeAllConnections();
-    onTestFinished(stop);
+    const stopProvider = () => server.close().closeAllConnections();
+    onTestFinished(stopProvider);
     await once(server, 'listening');
 
     const issuer = `${tls ? 'https' : 'http'}://127.0.0.1:${server.address().port}`;
@@ -89,5 +89,5 @@ export async function startTestProvider({ tls, middleware, ...options }) {
     });
     server.on('request', provider.callback());
 
-    return { issuer, requests, stop };
+    return { issuer, requests, stop: stopProvider };
 }
