@@ -1,10 +1,8 @@
 import { useServices } from '../services/servicesContext.ts';
-import { useRuntime } from './useRuntime.ts';
 
 /** Returns a function that opens one of the server's public pages in the browser. */
 export function usePublicPage(): (path: '/privacy' | '/terms') => Promise<void> {
     const { config, links } = useServices();
-    const { showError } = useRuntime();
 
-    return (path) => links.openUrl(config.linkUrl + path).catch(showError);
+    return (path) => links.openUrl(config.linkUrl + path);
 }

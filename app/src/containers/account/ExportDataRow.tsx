@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/atoms/Icon.tsx';
 import { SettingsRow } from '../../components/molecules/SettingsRow.tsx';
 import { useApiMutation } from '../../runtime/useApiMutation.ts';
-import { useRuntime } from '../../runtime/useRuntime.ts';
 import { useServices } from '../../services/servicesContext.ts';
 
 const EXPORT_FILE = { name: 'ambocard-data.json', mimeType: 'application/json', encoding: 'utf8' } as const;
@@ -11,14 +10,13 @@ const EXPORT_FILE = { name: 'ambocard-data.json', mimeType: 'application/json', 
 export function ExportDataRow(): ReactElement {
     const { t } = useTranslation('account');
     const { sharing } = useServices();
-    const { showError } = useRuntime();
     const mutate = useApiMutation();
 
     async function exportData(): Promise<void> {
         const result = await mutate('exportAccount', {});
 
         if (result) {
-            await sharing.shareFile({ ...EXPORT_FILE, content: JSON.stringify(result.data, null, 2) }).catch(showError);
+            await sharing.shareFile({ ...EXPORT_FILE, content: JSON.stringify(result.data, null, 2) });
         }
     }
 

@@ -7,7 +7,7 @@ import { useOutbox } from '../../store/hooks.ts';
 
 export function SignOutRow(): ReactElement {
     const { t } = useTranslation('account');
-    const { signOut, showError } = useRuntime();
+    const { signOut } = useRuntime();
     const confirm = useConfirm();
     const unsentCount = useOutbox().items.length;
 
@@ -21,7 +21,7 @@ export function SignOutRow(): ReactElement {
         });
 
         if (isConfirmed) {
-            await signOut().catch(showError);
+            await signOut();
         }
     }
 

@@ -27,7 +27,7 @@ export function RejectedRequestContainer({
     onClose,
 }: RejectedRequestContainerProps): ReactElement {
     const { t } = useTranslation(['requests', 'common']);
-    const { discardItem, showError } = useRuntime();
+    const { discardItem } = useRuntime();
     const existingRelationId = problem.relationId;
     const preview = recipient && { ...recipient, requiredCategories: [] };
 
@@ -35,7 +35,7 @@ export function RejectedRequestContainer({
         return () => {
             leaveScreen();
 
-            return discardItem(id).catch(showError);
+            return discardItem(id);
         };
     }
 

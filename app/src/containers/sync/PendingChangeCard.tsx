@@ -21,7 +21,7 @@ interface PendingChangeCardProps {
 /** A queued item with Discard, or a rejected one with its reason and Dismiss. */
 export function PendingChangeCard({ item, onOpenRequest }: PendingChangeCardProps): ReactElement {
     const { t } = useTranslation('sync');
-    const { discardItem, showError } = useRuntime();
+    const { discardItem } = useRuntime();
     const confirm = useConfirm();
     const profile = useProfile();
     const relation = useRelation(getRecordId(item));
@@ -41,7 +41,7 @@ export function PendingChangeCard({ item, onOpenRequest }: PendingChangeCardProp
 
     async function removeItem(): Promise<void> {
         if (item.problem || (await confirmDiscard())) {
-            await discardItem(item.id).catch(showError);
+            await discardItem(item.id);
         }
     }
 

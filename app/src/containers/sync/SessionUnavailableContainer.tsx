@@ -7,7 +7,7 @@ import { useRuntime } from '../../runtime/useRuntime.ts';
 
 export function SessionUnavailableContainer(): ReactElement {
     const { t } = useTranslation(['sync', 'common']);
-    const { sessionManager, showError } = useRuntime();
+    const { sessionManager } = useRuntime();
 
     const actions = (
         <>
@@ -15,7 +15,7 @@ export function SessionUnavailableContainer(): ReactElement {
             <Button
                 variant="text"
                 label={t('unavailable.verifyAgain')}
-                onPress={() => sessionManager.endSession('tokenLost').catch(showError)}
+                onPress={() => sessionManager.endSession('tokenLost')}
             />
         </>
     );

@@ -5,7 +5,7 @@ import { useRuntime } from '../../runtime/useRuntime.ts';
 
 export function UnreadableChangesBanner({ itemIds }: { itemIds: string[] }): ReactElement {
     const { t } = useTranslation('sync');
-    const { discardItem, showError } = useRuntime();
+    const { discardItem } = useRuntime();
 
     return (
         <Banner
@@ -14,7 +14,7 @@ export function UnreadableChangesBanner({ itemIds }: { itemIds: string[] }): Rea
             message={t('banner.unreadable')}
             action={{
                 label: t('pendingChanges.dismiss'),
-                onPress: () => Promise.all(itemIds.map(discardItem)).catch(showError),
+                onPress: () => Promise.all(itemIds.map(discardItem)),
             }}
         />
     );
