@@ -17,7 +17,7 @@ const faultSchema = z.strictObject({
 const faultsBodySchema = z.object({ faults: z.partialRecord(z.enum([...ROUTE_NAMES, '*']), faultSchema) });
 
 /** The fault of each API route. `*` applies to the routes that have none of their own. */
-export type Faults = z.infer<typeof faultsBodySchema>['faults'];
+type Faults = z.infer<typeof faultsBodySchema>['faults'];
 
 export interface FaultInjection {
     /** Replaces all faults. */

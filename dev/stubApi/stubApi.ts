@@ -11,7 +11,7 @@ import { StubApiError, type StubAccount, type StubHandler, type StubHandlers } f
 
 type RequestInput = Pick<FastifyRequest, 'params' | 'query' | 'body'>;
 
-export interface RecordedRequest extends RequestInput {
+interface RecordedRequest extends RequestInput {
     routeName: RouteName;
     token: string | undefined;
     idempotencyKey: string | undefined;

@@ -10,7 +10,7 @@ export const FIELD_CATEGORIES = [
 ] as const;
 
 /** The categories through which a member can be reached. */
-export const CONTACT_CATEGORIES = ['phone', 'email', 'address', 'social'] as const;
+const CONTACT_CATEGORIES = ['phone', 'email', 'address', 'social'] as const;
 
 export type FieldCategory = (typeof FIELD_CATEGORIES)[number];
 export type ContactCategory = (typeof CONTACT_CATEGORIES)[number];

@@ -11,7 +11,6 @@ export type RelationSyncStatus =
     | 'globallyDisabled'
     | 'disabled'
     | 'empty'
-    | 'pending'
     | 'failed';
 
 /** Returns why an active relation is, or is not, in the phone's contacts. */

@@ -33,7 +33,7 @@ const QUEUED_ROUTE_NAMES = [
 const recipientSchema = memberPreviewSchema.omit({ requiredCategories: true });
 
 export type QueuedRouteName = (typeof QUEUED_ROUTE_NAMES)[number];
-export type Recipient = z.infer<typeof recipientSchema>;
+type Recipient = z.infer<typeof recipientSchema>;
 
 /** What the app needs to display an item, beyond its input. */
 export interface DisplayData {
