@@ -1,3 +1,5 @@
+import { differenceInYears } from 'date-fns/differenceInYears';
+
 export const MIN_MEMBER_AGE = 13;
 export const ADULT_AGE = 18;
 
@@ -15,12 +17,14 @@ const [MINOR_AGE_BAND] = AGE_BANDS;
 
 export type AgeBand = (typeof AGE_BANDS)[number]['name'];
 
+/** date-fns compares in local time, where a daylight saving change can skip midnight. */
+function getLocalNoon(isoDate: string): Date {
+    return new Date(`${isoDate}T12:00:00`);
+}
+
 /** Returns whole years in UTC. A `birthDate` (YYYY-MM-DD) of 29 February advances on 1 March. */
 export function calculateAge(birthDate: string, now: Date): number {
-    const yearCount = now.getUTCFullYear() - Number(birthDate.slice(0, 4));
-    const isBeforeBirthday = now.toISOString().slice(5, 10) < birthDate.slice(5);
-
-    return isBeforeBirthday ? yearCount - 1 : yearCount;
+    return differenceInYears(getLocalNoon(now.toISOString().slice(0, 10)), getLocalNoon(birthDate));
 }
 
 export function getAgeBand(age: number): AgeBand {

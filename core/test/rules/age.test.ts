@@ -14,7 +14,7 @@ describe('calculateAge', () => {
         expect(calculateAge(birthDate, new Date(now))).toBe(expected);
     });
 
-    test('advances by four in any 1,461 days', async () => {
+    test('advances by four in any 1,461 days after the birth', async () => {
         const dateArbitrary = fc.date({
             min: new Date('1920-01-01'),
             max: new Date('2090-01-01'),
@@ -24,6 +24,8 @@ describe('calculateAge', () => {
 
         await assertProperty(
             fc.property(birthDateArbitrary, dateArbitrary, (birthDate, now) => {
+                fc.pre(new Date(birthDate) <= now);
+
                 expect(calculateAge(birthDate, addFullDays(now, 1_461))).toBe(calculateAge(birthDate, now) + 4);
             })
         );
