@@ -69,8 +69,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
             -- A resolution of five minutes spares most requests a write.
             if previous_use < now() - interval '5 minutes' then
-                update session set last_used_at = now()
-                where id = (select id from session where id = session_id for no key update skip locked);
+                -- The member's write lock comes before the session row, as in a sign-out, or the two could deadlock.
+                if pg_try_advisory_xact_lock(hashtextextended(member_id::text, 0)) then
+                    update session set last_used_at = now()
+                    where id = (select id from session where id = session_id for no key update skip locked);
+                end if;
             end if;
         end $$;
     `.execute(db);
