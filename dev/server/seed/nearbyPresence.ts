@@ -15,6 +15,9 @@ async function renewVisibility(call: ApiCaller): Promise<void> {
 /** Keeps NEARBY_PEOPLE visible, until the returned function is called. */
 export async function keepSeededMembersNearby(server: FastifyInstance): Promise<() => void> {
     const callers = await Promise.all(Object.values(NEARBY_PEOPLE).map((person) => signInPerson(server, person)));
+
+    // After a quick restart, the previous run's pings would rate limit the new ones.
+    await server.database.runTransaction(({ db }) => db.deleteFrom('nearbyPing').execute());
     await Promise.all(callers.map(renewVisibility));
 
     const timer = setInterval(() => {
