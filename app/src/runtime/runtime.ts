@@ -4,7 +4,7 @@ import type { Services } from '../services/services.ts';
 import { createStores, type Stores } from '../store/stores.ts';
 import { createContactSync } from '../sync/contacts/contactSync.ts';
 import type { MemberSync } from '../sync/memberSync.ts';
-import type { Enqueue } from '../sync/outbox/outboxItem.ts';
+import type { EnqueueWrite } from '../sync/outbox/outboxItem.ts';
 import { createPushRegistration, type PushRegistration } from './pushRegistration.ts';
 import { createSessionManager, type SessionManager } from './sessionManager.ts';
 import { createTokenRevocation, type TokenRevocation } from './tokenRevocation.ts';
@@ -17,7 +17,7 @@ export interface Runtime
     contactSync: ReturnType<typeof createContactSync>;
     /** Calls the API at once, with the session's token if there is one. */
     callApi: CallApi;
-    enqueue: Enqueue;
+    enqueueWrite: EnqueueWrite;
     /** Removes a queued item or a notice from the outbox. */
     discardItem: (itemId: string) => Promise<void>;
     /** Sends the outbox and refreshes the cache. Never rejects. */
@@ -33,9 +33,9 @@ export interface Runtime
 function createRuntime(services: Services): Runtime {
     const stores = createStores();
     const publicApi = createApiClient(services);
-    const enqueue: Enqueue = async (routeName, input, recipient) =>
-        requireMemberSync().enqueue(routeName, input, recipient);
-    const contactSync = createContactSync({ services, enqueue });
+    const enqueueWrite: EnqueueWrite = async (routeName, input, recipient) =>
+        requireMemberSync().enqueueWrite(routeName, input, recipient);
+    const contactSync = createContactSync({ services, enqueueWrite });
     const sessionManager = createSessionManager({ services, stores, clearContacts: contactSync.clearContacts });
     const { getMemberSync, endSession, signIn } = sessionManager;
     const { revokeToken, retryRevocations } = createTokenRevocation(services);
@@ -64,7 +64,7 @@ function createRuntime(services: Services): Runtime {
         stores,
         sessionManager,
         contactSync,
-        enqueue,
+        enqueueWrite,
         reconcileContacts,
         signIn,
         retryRevocations,

@@ -9,7 +9,7 @@ import { loadCache } from './cache.ts';
 import { createDueTimeStore, scheduleTask } from './dueTime.ts';
 import { openMemberStorage } from './memberStorage.ts';
 import { loadOutbox } from './outbox/outbox.ts';
-import type { DisplayData, Enqueue, QueuedRouteName } from './outbox/outboxItem.ts';
+import type { DisplayData, EnqueueWrite, QueuedRouteName } from './outbox/outboxItem.ts';
 import { createOutboxSender } from './outbox/outboxSender.ts';
 import { createRefresher, type Refresher } from './refresher.ts';
 import { createViewBuilder, findNextExpiry } from './viewBuilder.ts';
@@ -24,7 +24,7 @@ export interface MemberSync {
     api: ApiClient;
     /** Calls the API at once, and caches a record that the call returns. */
     callApi: CallApi;
-    enqueue: Enqueue;
+    enqueueWrite: EnqueueWrite;
     discardItem: (itemId: string) => Promise<void>;
     refreshCache: Refresher['refreshCache'];
     /** Applies expiries, sends the outbox without awaiting its backoff, and refreshes. Never rejects. */
@@ -103,7 +103,7 @@ export async function openMemberSync(options: MemberSyncOptions): Promise<Member
 
             return result;
         },
-        async enqueue(routeName, input, recipient) {
+        async enqueueWrite(routeName, input, recipient) {
             const id = services.cryptography.createUuid();
             const deletedRecord = findDeletedRecord(stores.view.getState(), routeName, input);
 

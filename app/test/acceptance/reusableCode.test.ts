@@ -42,7 +42,7 @@ async function queueRequestInOutbox({ phone, cards: [card] }, inviteUrl) {
     const runtime = await restoreRuntime(phone);
     const target = { inviteCode: parseScannedCode(inviteUrl).code };
 
-    await runtime.enqueue('createRelation', {
+    await runtime.enqueueWrite('createRelation', {
         body: { id: randomUUID(), target, cardId: card.id, expectedFieldIds: card.fieldIds },
     });
 }

@@ -4,7 +4,7 @@ import { UiProvider } from '../../src/components/UiProvider.tsx';
 import { ErrorDialog } from '../../src/providers/ErrorDialog.tsx';
 import { useApiMutation } from '../../src/runtime/useApiMutation.ts';
 import { useApiQuery } from '../../src/runtime/useApiQuery.ts';
-import { useEnqueue } from '../../src/runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../src/runtime/useEnqueueWrite.ts';
 import { ServicesContext } from '../../src/services/servicesContext.ts';
 import { SAMPLE_FIELDS } from '../support/factories.ts';
 import { startPhone } from '../support/startPhone.ts';
@@ -87,9 +87,9 @@ describe('useApiMutation', () => {
     });
 });
 
-test('useEnqueue resolves to false and opens the dialog when the write cannot be stored', async () => {
+test('useEnqueueWrite resolves to false and opens the dialog when the write cannot be stored', async () => {
     const phone = await startPhone();
-    const { result } = await renderPhoneHook(phone, useEnqueue);
+    const { result } = await renderPhoneHook(phone, useEnqueueWrite);
     jest.spyOn(phone.services.keyValueStorage, 'setItems').mockRejectedValue(new Error('The disk is full'));
 
     const isQueued = await act(() => result.current('deleteField', { params: SAMPLE_FIELDS.email, query: {} }));

@@ -83,7 +83,7 @@ test.each([
     ['endRelation', { params }, 'Stop sharing with Erik Berg', /still has access/],
 ])("describes a queued %s in the member's words", async (routeName, input, title, detail) => {
     const app = await renderOfflineApp();
-    await act(() => app.runtime.enqueue(routeName, input));
+    await act(() => app.runtime.enqueueWrite(routeName, input));
 
     await pressButton('Review changes');
 

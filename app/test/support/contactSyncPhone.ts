@@ -47,7 +47,7 @@ export function createPhone(addressBook = createGrantedAddressBook()) {
             }
         }
 
-        async function enqueue(routeName, { params, body }) {
+        async function enqueueWrite(routeName, { params, body }) {
             countWrite();
             phone.relations = phone.relations.map((other) => (other.id === params.id ? { ...other, ...body } : other));
         }
@@ -61,7 +61,7 @@ export function createPhone(addressBook = createGrantedAddressBook()) {
 
         appState.setForeground(isForeground);
         appProcess = launched;
-        phone.contactSync = createContactSync({ services, enqueue });
+        phone.contactSync = createContactSync({ services, enqueueWrite });
     }
 
     const phone = {

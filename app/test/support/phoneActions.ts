@@ -16,25 +16,28 @@ export function findField({ runtime }: RunningApp, fieldId = SAMPLE_FIELDS.email
 export function editField(app: RunningApp, value: string, field = findField(app)) {
     const { id, category, label, version } = field;
 
-    return app.runtime.enqueue('putField', { params: { id }, body: { category, label, value, baseVersion: version } });
+    return app.runtime.enqueueWrite('putField', {
+        params: { id },
+        body: { category, label, value, baseVersion: version },
+    });
 }
 
 export async function createField({ runtime }: RunningApp, value: string) {
     const id = randomUUID();
-    await runtime.enqueue('putField', { params: { id }, body: { category: 'custom', label: 'Title', value } });
+    await runtime.enqueueWrite('putField', { params: { id }, body: { category: 'custom', label: 'Title', value } });
 
     return id;
 }
 
 export async function sendRequest({ runtime }: RunningApp, target: object = { inviteCode: 'ABCD1234EFGH' }) {
     const id = randomUUID();
-    await runtime.enqueue('createRelation', { body: { id, target, ...CARD_SELECTION } }, buildCounterpart());
+    await runtime.enqueueWrite('createRelation', { body: { id, target, ...CARD_SELECTION } }, buildCounterpart());
 
     return id;
 }
 
 export function endRelation({ runtime }: RunningApp, id: string) {
-    return runtime.enqueue('endRelation', { params: { id } });
+    return runtime.enqueueWrite('endRelation', { params: { id } });
 }
 
 /** Makes the stub hold back `response` until `release` is called. `arrival` resolves when a request has come. */

@@ -126,7 +126,7 @@ test("does not let a write's late response restore a relation that the counterpa
     const relation = buildRelation();
     const phone = await startPhone({ relations: [relation] });
     const write = deferResponse(phone, 'updateRelationSettings', relation);
-    await phone.runtime.enqueue('updateRelationSettings', { params: relation, body: { note: 'Neighbour' } });
+    await phone.runtime.enqueueWrite('updateRelationSettings', { params: relation, body: { note: 'Neighbour' } });
     await write.arrival;
     phone.stub.account.relations = [{ ...relation, ...buildClosure() }];
     await phone.runtime.sessionManager.getMemberSync().refreshCache();

@@ -40,7 +40,10 @@ test('keeps a request pending and without fields while its acceptance is queued'
     const request = buildIncomingRequest();
     const phone = await startPhone({ relations: [request], isOnline: false });
 
-    await phone.runtime.enqueue('acceptRelation', { params: request, body: { ...CARD_SELECTION, termsVersion: 1 } });
+    await phone.runtime.enqueueWrite('acceptRelation', {
+        params: request,
+        body: { ...CARD_SELECTION, termsVersion: 1 },
+    });
 
     expect(phone.view.relations).toMatchObject([{ status: 'pending', fields: [], pendingWrites: ['acceptRelation'] }]);
 });
@@ -59,7 +62,7 @@ test("ends the pair's active relation when the counterpart is blocked through a 
     const pastRelation = buildRelation({ ...buildClosure(), counterpart: activeRelation.counterpart });
     const phone = await startPhone({ relations: [activeRelation, pastRelation], isOnline: false });
 
-    await phone.runtime.enqueue('blockCounterpart', { params: pastRelation });
+    await phone.runtime.enqueueWrite('blockCounterpart', { params: pastRelation });
 
     expect(phone.view.relationsById.get(activeRelation.id)).toMatchObject({
         status: 'ended',
@@ -71,7 +74,7 @@ test('ends the relations that a queued deletion names', async () => {
     const relation = buildRelation();
     const phone = await startPhone({ relations: [relation], isOnline: false });
 
-    await phone.runtime.enqueue('deleteField', {
+    await phone.runtime.enqueueWrite('deleteField', {
         params: SAMPLE_FIELDS.phone,
         query: { endRelationIds: [relation.id] },
     });
@@ -82,7 +85,7 @@ test('ends the relations that a queued deletion names', async () => {
 test('removes a deleted field from every card', async () => {
     const phone = await startPhone({ isOnline: false });
 
-    await phone.runtime.enqueue('deleteField', { params: SAMPLE_FIELDS.phone, query: {} });
+    await phone.runtime.enqueueWrite('deleteField', { params: SAMPLE_FIELDS.phone, query: {} });
 
     expect(phone.view.profile.cards.flatMap((card) => card.fieldIds)).not.toContain(SAMPLE_FIELDS.phone.id);
 });
@@ -91,7 +94,7 @@ test('shows a queued rating as pending sync', async () => {
     const relation = buildRelation();
     const phone = await startPhone({ relations: [relation], isOnline: false });
 
-    await phone.runtime.enqueue('putRating', { params: relation, body: SAMPLE_RATING });
+    await phone.runtime.enqueueWrite('putRating', { params: relation, body: SAMPLE_RATING });
 
     expect(phone.view.relations).toMatchObject([{ ownRating: SAMPLE_RATING, isPendingSync: true }]);
 });
@@ -100,7 +103,7 @@ test('flags an invite whose revocation is queued', async () => {
     const invite = buildInvite();
     const phone = await startPhone({ invites: [invite], isOnline: false });
 
-    await phone.runtime.enqueue('revokeInvite', { params: invite });
+    await phone.runtime.enqueueWrite('revokeInvite', { params: invite });
 
     expect(phone.view.invites).toMatchObject([{ code: invite.code, isRevocationPending: true }]);
 });

@@ -5,7 +5,7 @@ import { ActionSheet, type SheetAction } from '../../components/molecules/Action
 import { useAlert, useConfirm } from '../../components/molecules/DialogProvider.tsx';
 import { formatCardName } from '../../formatting/cards.ts';
 import { formatCounterpartNames } from '../../formatting/members.ts';
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../runtime/useEnqueueWrite.ts';
 import { useRelations } from '../../store/hooks.ts';
 import { findRelationsUsingCards } from '../../selectors/cards.ts';
 import type { CardEditorTarget } from './useCardForm.ts';
@@ -20,7 +20,7 @@ export function CardActionSheet({ card, onOpenCardEditor, onDismiss }: CardActio
     const { t } = useTranslation(['cards', 'common']);
     const confirm = useConfirm();
     const showAlert = useAlert();
-    const enqueue = useEnqueue();
+    const enqueueWrite = useEnqueueWrite();
     const usingRelations = findRelationsUsingCards(useRelations(), [card]);
     const name = formatCardName(card);
 
@@ -40,7 +40,7 @@ export function CardActionSheet({ card, onOpenCardEditor, onDismiss }: CardActio
         });
 
         if (isConfirmed) {
-            await enqueue('deleteCard', { params: { id: card.id } });
+            await enqueueWrite('deleteCard', { params: { id: card.id } });
         }
     }
 

@@ -5,7 +5,7 @@ import { type Control, useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { formatCardName } from '../../formatting/cards.ts';
 import { i18n } from '../../locales/i18n.ts';
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../runtime/useEnqueueWrite.ts';
 import { useServices } from '../../services/servicesContext.ts';
 import { useProfile, useRelations } from '../../store/hooks.ts';
 import { parseDecimal } from '../forms/formValues.ts';
@@ -65,7 +65,7 @@ function getDefaultValues(card: Card | undefined): CardFormValues {
 
 export function useCardForm(target: CardEditorTarget): CardForm {
     const { cryptography } = useServices();
-    const enqueue = useEnqueue();
+    const enqueueWrite = useEnqueueWrite();
     const confirmEnding = useEndingConfirmation();
     const { cards, fields } = useProfile();
     const relations = useRelations();
@@ -89,7 +89,7 @@ export function useCardForm(target: CardEditorTarget): CardForm {
         const name = card && input.name === formatCardName(card) ? card.name : input.name;
         const endRelationIds = endingRelations.map((relation) => relation.id);
 
-        return enqueue('putCard', {
+        return enqueueWrite('putCard', {
             params: { id: cardId },
             body: { ...input, name, baseVersion: card?.version, endRelationIds },
         });

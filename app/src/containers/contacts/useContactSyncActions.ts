@@ -1,4 +1,4 @@
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../runtime/useEnqueueWrite.ts';
 import { useRuntime } from '../../runtime/useRuntime.ts';
 import { canPromptForContacts } from '../../services/contacts/addressBook.ts';
 import { useServices } from '../../services/servicesContext.ts';
@@ -14,7 +14,7 @@ interface ContactSyncActions {
 export function useContactSyncActions(): ContactSyncActions {
     const { contactSync, showError } = useRuntime();
     const { links } = useServices();
-    const enqueue = useEnqueue();
+    const enqueueWrite = useEnqueueWrite();
 
     return {
         requestAccess() {
@@ -24,6 +24,6 @@ export function useContactSyncActions(): ContactSyncActions {
         },
         setGloballyEnabled: (isEnabled) => contactSync.setEnabled(isEnabled).catch(showError),
         setRelationEnabled: (id, contactSyncEnabled) =>
-            enqueue('updateRelationSettings', { params: { id }, body: { contactSyncEnabled } }),
+            enqueueWrite('updateRelationSettings', { params: { id }, body: { contactSyncEnabled } }),
     };
 }

@@ -11,7 +11,7 @@ import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
 import { SectionHeader } from '../../components/molecules/SectionHeader.tsx';
 import { SwitchRow } from '../../components/molecules/SwitchRow.tsx';
 import { formatCategory, getCategoryIcon } from '../../formatting/fields.ts';
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../runtime/useEnqueueWrite.ts';
 import { useProfile } from '../../store/hooks.ts';
 import type { EditorCallbacks } from '../forms/editorCallbacks.ts';
 import { toggleItem } from '../forms/formValues.ts';
@@ -84,7 +84,7 @@ function RequiredCategoriesSection({ control }: { control: CriteriaFormControl }
 
 export function CriteriaContainer({ onDirtyChange, onDone }: EditorCallbacks): ReactElement {
     const { t } = useTranslation(['criteria', 'common']);
-    const enqueue = useEnqueue();
+    const enqueueWrite = useEnqueueWrite();
     const { criteria } = useProfile();
 
     const { control, handleSubmit, formState } = useForm({
@@ -95,7 +95,7 @@ export function CriteriaContainer({ onDirtyChange, onDone }: EditorCallbacks): R
     useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
 
     const submitForm = handleSubmit(async (body) => {
-        if (await enqueue('putCriteria', { body })) {
+        if (await enqueueWrite('putCriteria', { body })) {
             onDone();
         }
     });

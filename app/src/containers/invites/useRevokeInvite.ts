@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/molecules/DialogProvider.tsx';
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../runtime/useEnqueueWrite.ts';
 
 /** Returns a function that asks for confirmation, and resolves to whether the revocation was queued. */
 export function useRevokeInvite(dialogKey: 'revoke' | 'replace' = 'revoke'): (code: string) => Promise<boolean> {
     const { t } = useTranslation('invites');
     const confirm = useConfirm();
-    const enqueue = useEnqueue();
+    const enqueueWrite = useEnqueueWrite();
 
     return async (code) => {
         const isConfirmed = await confirm({
@@ -16,6 +16,6 @@ export function useRevokeInvite(dialogKey: 'revoke' | 'replace' = 'revoke'): (co
             destructive: true,
         });
 
-        return isConfirmed && enqueue('revokeInvite', { params: { code } });
+        return isConfirmed && enqueueWrite('revokeInvite', { params: { code } });
     };
 }

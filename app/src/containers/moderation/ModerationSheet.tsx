@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/molecules/ActionSheet.tsx';
 import { useConfirm } from '../../components/molecules/DialogProvider.tsx';
 import { formatMemberName } from '../../formatting/members.ts';
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../runtime/useEnqueueWrite.ts';
 
 interface ModerationSheetProps {
     relation: Relation;
@@ -16,7 +16,7 @@ interface ModerationSheetProps {
 export function ModerationSheet({ relation, visible, onReport, onDismiss }: ModerationSheetProps): ReactElement {
     const { t } = useTranslation('moderation');
     const confirm = useConfirm();
-    const enqueue = useEnqueue();
+    const enqueueWrite = useEnqueueWrite();
     const name = formatMemberName(relation.counterpart);
 
     async function blockCounterpart(): Promise<void> {
@@ -28,7 +28,7 @@ export function ModerationSheet({ relation, visible, onReport, onDismiss }: Mode
                 destructive: true,
             })
         ) {
-            await enqueue('blockCounterpart', { params: { id: relation.id } });
+            await enqueueWrite('blockCounterpart', { params: { id: relation.id } });
         }
     }
 

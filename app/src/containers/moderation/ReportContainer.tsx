@@ -9,7 +9,7 @@ import { InfoBox } from '../../components/molecules/InfoBox.tsx';
 import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
 import { useSnackbar } from '../../components/molecules/SnackbarProvider.tsx';
 import { formatMemberName } from '../../formatting/members.ts';
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../runtime/useEnqueueWrite.ts';
 import type { EditorCallbacks } from '../forms/editorCallbacks.ts';
 
 export function ReportContainer({
@@ -18,7 +18,7 @@ export function ReportContainer({
     onDone,
 }: EditorCallbacks & { relation: Relation }): ReactElement {
     const { t } = useTranslation('moderation');
-    const enqueue = useEnqueue();
+    const enqueueWrite = useEnqueueWrite();
     const showSnackbar = useSnackbar();
     const { control, formState, handleSubmit } = useForm({
         resolver: zodResolver(reportInputSchema),
@@ -28,7 +28,7 @@ export function ReportContainer({
     useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
 
     const sendReport = handleSubmit(async (body) => {
-        if (await enqueue('reportCounterpart', { params: { id: relation.id }, body })) {
+        if (await enqueueWrite('reportCounterpart', { params: { id: relation.id }, body })) {
             showSnackbar(t('report.confirmation'));
             onDone();
         }

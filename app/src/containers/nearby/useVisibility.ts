@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useNearbyStore } from '../../providers/NearbyProvider.tsx';
 import { useApiMutation } from '../../runtime/useApiMutation.ts';
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../runtime/useEnqueueWrite.ts';
 import { useOutbox } from '../../store/hooks.ts';
 import { HIDDEN_STATE, type NearbyState } from '../../store/nearbyStore.ts';
 
@@ -15,7 +15,7 @@ interface Visibility extends NearbyState {
 export function useVisibility(): Visibility {
     const store = useNearbyStore();
     const mutate = useApiMutation();
-    const enqueue = useEnqueue();
+    const enqueueWrite = useEnqueueWrite();
     const isEndPending = useOutbox().items.some((item) => item.routeName === 'endNearbyVisibility');
 
     async function startVisibility(): Promise<void> {
@@ -27,7 +27,7 @@ export function useVisibility(): Visibility {
     }
 
     async function endVisibility(): Promise<void> {
-        if (await enqueue('endNearbyVisibility', {})) {
+        if (await enqueueWrite('endNearbyVisibility', {})) {
             store.setState(HIDDEN_STATE);
         }
     }

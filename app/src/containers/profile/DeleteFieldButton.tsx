@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/atoms/Button.tsx';
 import { useConfirm } from '../../components/molecules/DialogProvider.tsx';
 import { formatFieldLabel } from '../../formatting/fields.ts';
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../runtime/useEnqueueWrite.ts';
 import { useProfile, useRelations } from '../../store/hooks.ts';
 import { findEndingRelations } from '../../selectors/cards.ts';
 import { useEndingConfirmation } from '../cards/useEndingConfirmation.ts';
@@ -13,7 +13,7 @@ export function DeleteFieldButton({ field, onDeleted }: { field: Field; onDelete
     const { t } = useTranslation(['profile', 'common']);
     const confirm = useConfirm();
     const confirmEnding = useEndingConfirmation();
-    const enqueue = useEnqueue();
+    const enqueueWrite = useEnqueueWrite();
     const { cards, fields } = useProfile();
     const relations = useRelations();
 
@@ -34,7 +34,10 @@ export function DeleteFieldButton({ field, onDeleted }: { field: Field; onDelete
         const isConfirmed =
             endingRelations.length > 0 ? await confirmEnding(endingRelations, 'delete') : await confirmDeletion();
 
-        if (isConfirmed && (await enqueue('deleteField', { params: { id: field.id }, query: { endRelationIds } }))) {
+        if (
+            isConfirmed &&
+            (await enqueueWrite('deleteField', { params: { id: field.id }, query: { endRelationIds } }))
+        ) {
             onDeleted();
         }
     }

@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { formatFieldValue } from '../../formatting/fields.ts';
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../runtime/useEnqueueWrite.ts';
 import { useServices } from '../../services/servicesContext.ts';
 import { useProfile } from '../../store/hooks.ts';
 import { getEditableCategory } from './fieldInputs.ts';
@@ -28,7 +28,7 @@ interface FieldForm {
 
 export function useFieldForm(target: FieldEditorTarget): FieldForm {
     const { cryptography } = useServices();
-    const enqueue = useEnqueue();
+    const enqueueWrite = useEnqueueWrite();
     const { member, fields } = useProfile();
     const [field] = useState(fields.find(({ id }) => id === target.fieldId));
     const [fieldId] = useState(() => field?.id ?? cryptography.createUuid());
@@ -43,7 +43,7 @@ export function useFieldForm(target: FieldEditorTarget): FieldForm {
     });
 
     async function addFieldToCard({ id, name, purpose, durationDays, fieldIds, version }: Card): Promise<void> {
-        await enqueue('putCard', {
+        await enqueueWrite('putCard', {
             params: { id },
             body: { name, purpose, durationDays, fieldIds: [...fieldIds, fieldId], baseVersion: version },
         });
@@ -54,7 +54,7 @@ export function useFieldForm(target: FieldEditorTarget): FieldForm {
         const isChanged = input.label !== field?.label || input.value !== field.value;
         const body = { ...input, baseVersion: field?.version };
 
-        if (isChanged && !(await enqueue('putField', { params: { id: fieldId }, body }))) {
+        if (isChanged && !(await enqueueWrite('putField', { params: { id: fieldId }, body }))) {
             return false;
         }
 

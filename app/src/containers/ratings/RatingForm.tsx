@@ -17,7 +17,7 @@ import { useSnackbar } from '../../components/molecules/SnackbarProvider.tsx';
 import { StarInput } from '../../components/molecules/StarInput.tsx';
 import { formatInputError } from '../../formatting/inputErrors.ts';
 import { formatFirstName, formatMemberName } from '../../formatting/members.ts';
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../runtime/useEnqueueWrite.ts';
 import type { RelationView } from '../../sync/views.ts';
 import type { EditorCallbacks } from '../forms/editorCallbacks.ts';
 
@@ -65,7 +65,7 @@ export function RatingForm({
     onDone,
 }: EditorCallbacks & { relation: RelationView }): ReactElement {
     const { t } = useTranslation('ratings');
-    const enqueue = useEnqueue();
+    const enqueueWrite = useEnqueueWrite();
     const showSnackbar = useSnackbar();
     const { control, handleSubmit, formState } = useForm<Rating>({
         resolver: zodResolver(ratingSchema),
@@ -75,7 +75,7 @@ export function RatingForm({
     useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
 
     async function saveRating(rating: Rating): Promise<void> {
-        if (await enqueue('putRating', { params: { id: relation.id }, body: rating })) {
+        if (await enqueueWrite('putRating', { params: { id: relation.id }, body: rating })) {
             showSnackbar(t('form.saved'));
             onDone();
         }

@@ -9,7 +9,7 @@ import { SettingsRow } from '../../components/molecules/SettingsRow.tsx';
 import { formatCardName, formatPurpose } from '../../formatting/cards.ts';
 import { joinWithDots } from '../../formatting/lists.ts';
 import { formatExpiry, formatShortName } from '../../formatting/relations.ts';
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../runtime/useEnqueueWrite.ts';
 import { useRuntime } from '../../runtime/useRuntime.ts';
 import { useProfile } from '../../store/hooks.ts';
 import type { RelationView } from '../../sync/views.ts';
@@ -37,7 +37,7 @@ export function ActiveRelationContainer({
     const { t } = useTranslation('relations');
     const { refresh } = useRuntime();
     const confirm = useConfirm();
-    const enqueue = useEnqueue();
+    const enqueueWrite = useEnqueueWrite();
     const card = useProfile().cards.find(({ id }) => id === relation.ownCardId);
     const name = formatShortName(relation.counterpart);
 
@@ -50,7 +50,7 @@ export function ActiveRelationContainer({
         });
 
         if (isConfirmed) {
-            await enqueue('endRelation', { params: { id: relation.id } });
+            await enqueueWrite('endRelation', { params: { id: relation.id } });
         }
     }
 

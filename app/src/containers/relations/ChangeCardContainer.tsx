@@ -16,7 +16,7 @@ import { formatDate } from '../../formatting/dates.ts';
 import { formatCategoryList } from '../../formatting/fields.ts';
 import { formatShortName } from '../../formatting/relations.ts';
 import { getServerDate } from '../../runtime/serverClock.ts';
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../runtime/useEnqueueWrite.ts';
 import { getCardCategories } from '../../selectors/cards.ts';
 import { useProfile } from '../../store/hooks.ts';
 import { useEndingConfirmation } from '../cards/useEndingConfirmation.ts';
@@ -52,7 +52,7 @@ interface ChangeCardContainerProps {
 export function ChangeCardContainer({ relation, onEditCard, onDone }: ChangeCardContainerProps): ReactElement {
     const { t } = useTranslation('relations');
     const { cards, fields } = useProfile();
-    const enqueue = useEnqueue();
+    const enqueueWrite = useEnqueueWrite();
     const confirmEnding = useEndingConfirmation();
     const [cardId, setCardId] = useState(relation.ownCardId);
     const card = cards.find(({ id }) => id === cardId);
@@ -71,7 +71,7 @@ export function ChangeCardContainer({ relation, onEditCard, onDone }: ChangeCard
             endRelationIds: isEnding ? [relation.id] : [],
         };
 
-        if (await enqueue('changeRelationCard', { params: { id: relation.id }, body })) {
+        if (await enqueueWrite('changeRelationCard', { params: { id: relation.id }, body })) {
             onDone();
         }
     }

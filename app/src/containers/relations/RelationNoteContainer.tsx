@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { Button } from '../../components/atoms/Button.tsx';
 import { FormTextField } from '../../components/molecules/FormTextField.tsx';
 import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../runtime/useEnqueueWrite.ts';
 import type { EditorCallbacks } from '../forms/editorCallbacks.ts';
 
 const noteFormSchema = z.object({ note: relationNoteSchema });
@@ -18,7 +18,7 @@ export function RelationNoteContainer({
     onDone,
 }: EditorCallbacks & { relation: Relation }): ReactElement {
     const { t } = useTranslation(['relations', 'common']);
-    const enqueue = useEnqueue();
+    const enqueueWrite = useEnqueueWrite();
     const { control, formState, handleSubmit } = useForm({
         resolver: zodResolver(noteFormSchema),
         defaultValues: { note: relation.note },
@@ -27,7 +27,7 @@ export function RelationNoteContainer({
     useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
 
     const saveNote = handleSubmit(async (body) => {
-        if (await enqueue('updateRelationSettings', { params: { id: relation.id }, body })) {
+        if (await enqueueWrite('updateRelationSettings', { params: { id: relation.id }, body })) {
             onDone();
         }
     });

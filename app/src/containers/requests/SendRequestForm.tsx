@@ -15,7 +15,7 @@ import { Banner } from '../../components/molecules/Banner.tsx';
 import { InfoBox } from '../../components/molecules/InfoBox.tsx';
 import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
 import { formatCategoryList } from '../../formatting/fields.ts';
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../runtime/useEnqueueWrite.ts';
 import { getCardCategories } from '../../selectors/cards.ts';
 import { suggestCard } from '../../selectors/cardSuggestion.ts';
 import { useServices } from '../../services/servicesContext.ts';
@@ -40,7 +40,7 @@ export function SendRequestForm({ target, preview, onEditCard, onSent }: SendReq
     const { t } = useTranslation('requests');
     const { cryptography } = useServices();
     const profile = useProfile();
-    const enqueue = useEnqueue();
+    const enqueueWrite = useEnqueueWrite();
     const [cardId, setCardId] = useState<string | null>(null);
     const [chosenCategories, setChosenCategories] = useState<FieldCategory[]>([]);
     const [overrideCriteria, setOverrideCriteria] = useState(false);
@@ -66,7 +66,7 @@ export function SendRequestForm({ target, preview, onEditCard, onSent }: SendReq
             overrideCriteria,
         };
 
-        if (await enqueue('createRelation', { body }, preview)) {
+        if (await enqueueWrite('createRelation', { body }, preview)) {
             onSent(id);
         }
     }

@@ -6,7 +6,7 @@ import { InfoBox } from '../../components/molecules/InfoBox.tsx';
 import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
 import { formatDate } from '../../formatting/dates.ts';
 import { formatShortName } from '../../formatting/relations.ts';
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../runtime/useEnqueueWrite.ts';
 import { useRuntime } from '../../runtime/useRuntime.ts';
 import { getCardCategories } from '../../selectors/cards.ts';
 import { getRequestStage } from '../../selectors/requests.ts';
@@ -29,7 +29,7 @@ export function SentRequestContainer({ request, onDiscarded }: SentRequestContai
     const { refresh } = useRuntime();
     const { cards, fields } = useProfile();
     const confirm = useConfirm();
-    const enqueue = useEnqueue();
+    const enqueueWrite = useEnqueueWrite();
     const card = cards.find(({ id }) => id === request.ownCardId);
     const name = formatShortName(request.counterpart);
     const stage = getRequestStage(request);
@@ -43,7 +43,7 @@ export function SentRequestContainer({ request, onDiscarded }: SentRequestContai
             destructive: true,
         });
 
-        if (isConfirmed && (await enqueue('endRelation', { params: { id: request.id } })) && isQueued) {
+        if (isConfirmed && (await enqueueWrite('endRelation', { params: { id: request.id } })) && isQueued) {
             onDiscarded();
         }
     }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/molecules/DialogProvider.tsx';
 import { formatCardName } from '../../formatting/cards.ts';
 import { formatShortName } from '../../formatting/relations.ts';
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../runtime/useEnqueueWrite.ts';
 
 interface RequestAnswers {
     acceptRequest: (card: Card) => Promise<void>;
@@ -17,7 +17,7 @@ export function useRequestAnswers(
 ): RequestAnswers {
     const { t } = useTranslation('requests');
     const confirm = useConfirm();
-    const enqueue = useEnqueue();
+    const enqueueWrite = useEnqueueWrite();
     const name = formatShortName(counterpart);
 
     function createAnswer(card: Card): RouteInput<'acceptRelation'> {
@@ -29,7 +29,7 @@ export function useRequestAnswers(
 
     return {
         async acceptRequest(card) {
-            await enqueue('acceptRelation', createAnswer(card));
+            await enqueueWrite('acceptRelation', createAnswer(card));
         },
         async sendCounterOffer(card) {
             const title = t('counterOffer.title', { cardName: formatCardName(card) });
@@ -41,7 +41,7 @@ export function useRequestAnswers(
                     confirmLabel: t('counterOffer.confirm'),
                 })
             ) {
-                await enqueue('sendCounterOffer', createAnswer(card));
+                await enqueueWrite('sendCounterOffer', createAnswer(card));
             }
         },
         async declineRequest() {
@@ -53,7 +53,7 @@ export function useRequestAnswers(
                     destructive: true,
                 })
             ) {
-                await enqueue('declineRelation', { params: { id } });
+                await enqueueWrite('declineRelation', { params: { id } });
             }
         },
     };

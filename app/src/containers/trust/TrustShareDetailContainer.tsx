@@ -7,7 +7,7 @@ import { Row } from '../../components/atoms/Row.tsx';
 import { useConfirm } from '../../components/molecules/DialogProvider.tsx';
 import { OutcomeView } from '../../components/molecules/OutcomeView.tsx';
 import { ScreenFrame } from '../../components/molecules/ScreenFrame.tsx';
-import { useEnqueue } from '../../runtime/useEnqueue.ts';
+import { useEnqueueWrite } from '../../runtime/useEnqueueWrite.ts';
 import { useCopyText } from '../../services/clipboard/useCopyText.ts';
 import { useShareText } from '../../services/sharing/useShareText.ts';
 import { useTrustShares } from '../../store/hooks.ts';
@@ -23,7 +23,7 @@ interface TrustShareDetailContainerProps {
 function RevokeButton({ trustShareId, onClose }: TrustShareDetailContainerProps): ReactElement {
     const { t } = useTranslation('trust');
     const confirm = useConfirm();
-    const enqueue = useEnqueue();
+    const enqueueWrite = useEnqueueWrite();
 
     async function revokeTrustShare(): Promise<void> {
         const isConfirmed = await confirm({
@@ -33,7 +33,7 @@ function RevokeButton({ trustShareId, onClose }: TrustShareDetailContainerProps)
             destructive: true,
         });
 
-        if (isConfirmed && (await enqueue('revokeTrustShare', { params: { id: trustShareId } }))) {
+        if (isConfirmed && (await enqueueWrite('revokeTrustShare', { params: { id: trustShareId } }))) {
             onClose();
         }
     }

@@ -28,10 +28,10 @@ export interface ContactSync {
     clearContacts: () => Promise<void>;
 }
 
-export function createContactSync({ services, enqueue }: Omit<SyncDependencies, 'store'>): ContactSync {
+export function createContactSync({ services, enqueueWrite }: Omit<SyncDependencies, 'store'>): ContactSync {
     const { addressBook, appState, keyValueStorage } = services;
     const store = createContactSyncStore();
-    const dependencies = { services, enqueue, store };
+    const dependencies = { services, enqueueWrite, store };
     let source: SyncSource | null = null;
     let choices: LinkChoices = new Map();
     let isScanRequired = appState.isForeground();

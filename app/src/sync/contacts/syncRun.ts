@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { canAccessContacts } from '../../services/contacts/addressBook.ts';
 import type { Services } from '../../services/services.ts';
 import type { ContactSyncState } from '../../store/contactSyncStore.ts';
-import type { Enqueue } from '../outbox/outboxItem.ts';
+import type { EnqueueWrite } from '../outbox/outboxItem.ts';
 import { addPendingLinks, listContactKeys, listOutdatedKeys } from './contactLink.ts';
 import { readFlag, readLinks, writeFlag, writeLinks } from './contactSyncStorage.ts';
 import { reconcileContacts } from './reconciler.ts';
@@ -12,7 +12,7 @@ import { createSyncTargets } from './syncTargets.ts';
 
 export interface SyncDependencies {
     services: Pick<Services, 'addressBook' | 'appState' | 'keyValueStorage'>;
-    enqueue: Enqueue;
+    enqueueWrite: EnqueueWrite;
     store: StoreApi<ContactSyncState>;
 }
 
@@ -35,7 +35,10 @@ export async function loadState({ services, store }: SyncDependencies): Promise<
 }
 
 /** Runs the reconciler if it has work and permission, and stores its result. */
-export async function runSync({ services, enqueue, store }: SyncDependencies, request: SyncRequest): Promise<void> {
+export async function runSync(
+    { services, enqueueWrite, store }: SyncDependencies,
+    request: SyncRequest
+): Promise<void> {
     const { addressBook, keyValueStorage } = services;
     const { permission, isEnabled, links, matches } = store.getState();
 
@@ -73,7 +76,8 @@ export async function runSync({ services, enqueue, store }: SyncDependencies, re
         links: initialLinks,
         outdatedKeys,
         isScanRequired,
-        disableSync: (id) => enqueue('updateRelationSettings', { params: { id }, body: { contactSyncEnabled: false } }),
+        disableSync: (id) =>
+            enqueueWrite('updateRelationSettings', { params: { id }, body: { contactSyncEnabled: false } }),
     });
     const hasFailed = result.failures.length > 0;
 

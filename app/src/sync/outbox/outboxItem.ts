@@ -61,7 +61,7 @@ export type OutboxItem<Name extends QueuedRouteName = QueuedRouteName> = {
 export type Notice = OutboxItem & { problem: Problem };
 
 /** Resolves once the write is stored. `recipient` describes the row of a `createRelation` write. */
-export type Enqueue<Result = void> = <Name extends QueuedRouteName>(
+export type EnqueueWrite<Result = void> = <Name extends QueuedRouteName>(
     routeName: Name,
     input: RouteInput<Name>,
     recipient?: Recipient

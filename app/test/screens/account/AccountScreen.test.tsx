@@ -89,7 +89,7 @@ describe('Sign out', () => {
     test('warns about an unsent change', async () => {
         const app = await renderApp();
         await app.setOnline(false);
-        await act(() => app.runtime.enqueue('putCriteria', { body: app.stub.account.profile.criteria }));
+        await act(() => app.runtime.enqueueWrite('putCriteria', { body: app.stub.account.profile.criteria }));
 
         await openAccount('Sign out');
 

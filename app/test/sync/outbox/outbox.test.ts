@@ -8,7 +8,7 @@ const CRITERIA = { requiredCategories: ['phone'], minRating: null, minAge: 18 };
 
 async function startPhoneWithFullOutbox(account) {
     const phone = await startPhone({ ...account, isOnline: false });
-    await phone.runtime.enqueue('putCriteria', { body: CRITERIA });
+    await phone.runtime.enqueueWrite('putCriteria', { body: CRITERIA });
     const [key, json] = [...phone.storedEntries].find(([key]) => key.includes('/outbox/'));
 
     for (let sequence = 2; sequence <= LIMITS.outboxItems; sequence++) {
@@ -85,7 +85,7 @@ test.each([
 test('holds later items back while an earlier one awaits its retry', async () => {
     const phone = await startPhone({ isOnline: false });
     await editField(phone, 'new@example.com');
-    await phone.runtime.enqueue('putCriteria', { body: CRITERIA });
+    await phone.runtime.enqueueWrite('putCriteria', { body: CRITERIA });
     phone.stub.setFaults({ putField: { errorCode: 'internal_error' } });
 
     await phone.syncOnline();
@@ -113,7 +113,7 @@ describe('after the server has rejected an edit', () => {
     beforeEach(async () => {
         phone = await startPhone({ isOnline: false });
         await editField(phone, 'new@example.com');
-        await phone.runtime.enqueue('putCriteria', { body: CRITERIA });
+        await phone.runtime.enqueueWrite('putCriteria', { body: CRITERIA });
         phone.stub.setFaults({ putField: { errorCode: 'version_conflict' } });
         await phone.syncOnline();
     });
@@ -139,7 +139,7 @@ test('leaves no notice when a deleted field was already gone', async () => {
     const phone = await startPhone();
     phone.stub.setFaults({ deleteField: { errorCode: 'field_not_found' } });
 
-    await phone.runtime.enqueue('deleteField', { params: { id: SAMPLE_FIELDS.email.id }, query: {} });
+    await phone.runtime.enqueueWrite('deleteField', { params: { id: SAMPLE_FIELDS.email.id }, query: {} });
     await phone.syncOnline();
 
     expect(phone.view.outbox).toMatchObject({ items: [], notices: [] });

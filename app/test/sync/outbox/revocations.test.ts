@@ -20,7 +20,7 @@ test.each([
 ])('sends %s ahead of an earlier edit', async (routeName, routeParams) => {
     const phone = await startOfflinePhone();
     await editField(phone, 'new@example.com');
-    await phone.runtime.enqueue(routeName, { params: routeParams });
+    await phone.runtime.enqueueWrite(routeName, { params: routeParams });
 
     await phone.syncOnline();
 
@@ -43,7 +43,7 @@ test('sends other revocations, but no edit, while a revocation is failing', asyn
     phone.stub.setFaults({ endRelation: { errorCode: 'internal_error' } });
     await endRelation(phone, relation.id);
     await editField(phone, 'new@example.com');
-    await phone.runtime.enqueue('revokeInvite', { params: { code: invite.code } });
+    await phone.runtime.enqueueWrite('revokeInvite', { params: { code: invite.code } });
 
     await phone.syncOnline();
 
@@ -52,7 +52,7 @@ test('sends other revocations, but no edit, while a revocation is failing', asyn
 
 test('discards an unsent card change on Stop sharing', async () => {
     const phone = await startOfflinePhone();
-    await phone.runtime.enqueue('changeRelationCard', { params, body: CARD_SELECTION });
+    await phone.runtime.enqueueWrite('changeRelationCard', { params, body: CARD_SELECTION });
 
     await endRelation(phone, relation.id);
     await phone.syncOnline();
@@ -62,9 +62,9 @@ test('discards an unsent card change on Stop sharing', async () => {
 
 test.each(['acceptRelation', 'sendCounterOffer'])('discards an unsent %s on Block', async (routeName) => {
     const phone = await startOfflinePhone([buildIncomingRequest(params)]);
-    await phone.runtime.enqueue(routeName, { params, body: { ...CARD_SELECTION, termsVersion: 1 } });
+    await phone.runtime.enqueueWrite(routeName, { params, body: { ...CARD_SELECTION, termsVersion: 1 } });
 
-    await phone.runtime.enqueue('blockCounterpart', { params });
+    await phone.runtime.enqueueWrite('blockCounterpart', { params });
     await phone.syncOnline();
 
     expect(phone.getSentWrites()).toEqual(['blockCounterpart']);
@@ -74,7 +74,7 @@ test('discards an unsent renewal on Block of the expired relation', async () => 
     const phone = await startOfflinePhone([{ ...relation, status: 'expired', fields: [] }]);
     await sendRequest(phone, { relationId: relation.id });
 
-    await phone.runtime.enqueue('blockCounterpart', { params });
+    await phone.runtime.enqueueWrite('blockCounterpart', { params });
     await phone.syncOnline();
 
     expect(phone.getSentWrites()).toEqual(['blockCounterpart']);
@@ -82,11 +82,11 @@ test('discards an unsent renewal on Block of the expired relation', async () => 
 
 test('keeps an unsent report, rating and note on Block', async () => {
     const phone = await startOfflinePhone();
-    await phone.runtime.enqueue('reportCounterpart', { params, body: { reason: 'Spam' } });
-    await phone.runtime.enqueue('putRating', { params, body: SAMPLE_RATING });
-    await phone.runtime.enqueue('updateRelationSettings', { params, body: { note: 'Sold me a bike' } });
+    await phone.runtime.enqueueWrite('reportCounterpart', { params, body: { reason: 'Spam' } });
+    await phone.runtime.enqueueWrite('putRating', { params, body: SAMPLE_RATING });
+    await phone.runtime.enqueueWrite('updateRelationSettings', { params, body: { note: 'Sold me a bike' } });
 
-    await phone.runtime.enqueue('blockCounterpart', { params });
+    await phone.runtime.enqueueWrite('blockCounterpart', { params });
     await phone.syncOnline();
 
     expect(phone.getSentWrites()).toEqual([

@@ -10,7 +10,7 @@ function getSentBaseVersions(phone, routeName = 'putField') {
 function renameCard({ runtime }, name) {
     const { id, version, ...card } = SAMPLE_CARDS.social;
 
-    return runtime.enqueue('putCard', { params: { id }, body: { ...card, name, baseVersion: version } });
+    return runtime.enqueueWrite('putCard', { params: { id }, body: { ...card, name, baseVersion: version } });
 }
 
 async function startPhoneWithTwoEdits() {

@@ -14,7 +14,7 @@ export async function prepareVerification(country: string) {
 export function createUserAgent() {
     const cookies = new Map();
 
-    return async function navigate(url: URL, method = 'GET'): Promise<{ url: URL; body?: string }> {
+    return async function followRedirects(url: URL, method = 'GET'): Promise<{ url: URL; body?: string }> {
         const headers = { cookie: [...cookies.values()].join('; ') };
         const response = await fetch(url, { method, headers, redirect: 'manual' });
         const body = await response.text();
@@ -31,20 +31,20 @@ export function createUserAgent() {
 
         const location = new URL(locationHeader, url);
 
-        return location.origin === url.origin ? navigate(location) : { url: location };
+        return location.origin === url.origin ? followRedirects(location) : { url: location };
     };
 }
 
 /** Submits `choice` on the provider's sign-in page, and returns the callback URL. An empty choice cancels. */
 export async function submitSignInPage(authorizationUrl: string | URL, choice: Record<string, string>) {
-    const navigate = createUserAgent();
-    const page = await navigate(new URL(authorizationUrl));
+    const followRedirects = createUserAgent();
+    const page = await followRedirects(new URL(authorizationUrl));
 
     if (page.body === undefined) {
         throw new Error(`The provider refused the authorization request with ${page.url.search}`);
     }
 
-    const callback = await navigate(new URL(`?${new URLSearchParams(choice)}`, page.url), 'POST');
+    const callback = await followRedirects(new URL(`?${new URLSearchParams(choice)}`, page.url), 'POST');
 
     return callback.url;
 }

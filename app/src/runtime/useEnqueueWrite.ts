@@ -1,15 +1,15 @@
 import { useCallback } from 'react';
-import type { Enqueue } from '../sync/outbox/outboxItem.ts';
+import type { EnqueueWrite } from '../sync/outbox/outboxItem.ts';
 import { useRuntime } from './useRuntime.ts';
 
 /** Returns a function that queues a write. It resolves to false after showing why the write was not stored. */
-export function useEnqueue(): Enqueue<boolean> {
-    const { enqueue, showError } = useRuntime();
+export function useEnqueueWrite(): EnqueueWrite<boolean> {
+    const { enqueueWrite, showError } = useRuntime();
 
-    return useCallback<Enqueue<boolean>>(
+    return useCallback<EnqueueWrite<boolean>>(
         async (routeName, input, recipient) => {
             try {
-                await enqueue(routeName, input, recipient);
+                await enqueueWrite(routeName, input, recipient);
 
                 return true;
             } catch (error) {
@@ -18,6 +18,6 @@ export function useEnqueue(): Enqueue<boolean> {
                 return false;
             }
         },
-        [enqueue, showError]
+        [enqueueWrite, showError]
     );
 }
