@@ -61,10 +61,14 @@ export function createMemberPreview(
     return { firstName, ageBand: getAgeBand(calculateAge(birthDate, now)), ratingSummary, requiredCategories };
 }
 
+function meetsAgeCriterion(owner: MemberRow, candidate: MemberRow, now: Date): boolean {
+    return meetsMinAge(calculateAge(candidate.birthDate, now), owner.minAge);
+}
+
 export function createRecipientPreview({ member, counterpart }: MemberPair, now: Date): RecipientPreview {
     return {
         ...createMemberPreview(counterpart, now),
-        meetsMinAge: meetsMinAge(calculateAge(counterpart.birthDate, now), member.minAge),
+        meetsMinAge: meetsAgeCriterion(member, counterpart, now),
     };
 }
 
@@ -73,7 +77,7 @@ export function meetsCriteria(owner: MemberRow, candidate: MemberRow, offer: Off
     const unmetCriteria = findUnmetCriteria(owner, {
         offeredCategories: offer && listCategories(offer.categories),
         ratingSummary: candidate.ratingSummary,
-        meetsMinAge: meetsMinAge(calculateAge(candidate.birthDate, now), owner.minAge),
+        meetsMinAge: meetsAgeCriterion(owner, candidate, now),
     });
 
     return unmetCriteria.length === 0;
