@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import type { SessionTransaction } from '../database/transaction.ts';
 import { hashToken } from './tokens.ts';
-import { acquireWriteLock } from './writeLock.ts';
 
 interface Operation {
     /** Equal for a write and its replays. A resource without a client-generated ID takes this one. */
@@ -10,13 +9,8 @@ interface Operation {
     isReplay: boolean;
 }
 
-/**
- * Stores the request's Idempotency-Key in the transaction of its write, so that both commit or neither does.
- * A concurrent request with the same key waits here for the first one's outcome.
- */
+/** Stores the request's Idempotency-Key in the transaction of its write, so that both commit or neither does. */
 export async function claimOperation(transaction: SessionTransaction, request: FastifyRequest): Promise<Operation> {
-    await acquireWriteLock(transaction);
-
     const { db, memberId } = transaction;
     const key = request.headers['idempotency-key'];
     const newOperationId = randomUUID();

@@ -12,6 +12,7 @@ import type { SessionTransaction } from '../database/transaction.ts';
 import { claimOperation } from './idempotency.ts';
 import { runMemberRequest } from './requestTransaction.ts';
 import { getBearerToken } from './tokens.ts';
+import { acquireWriteLock } from './writeLock.ts';
 
 type RouteRequest<Name extends RouteName> = FastifyRequest & ParsedRouteInput<Name>;
 
@@ -82,6 +83,8 @@ export function addWriteRoute<Name extends RouteName>(
 ): void {
     addRoute(server, name, async (request, reply) => {
         const response = await runMemberRequest(request, async (transaction) => {
+            await acquireWriteLock(transaction);
+
             const { operationId, isReplay } = await claimOperation(transaction, request);
 
             if (!isReplay) {
